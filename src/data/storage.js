@@ -1,0 +1,47 @@
+import { Mutex } from 'async-mutex';
+
+import { buildValueWrites } from './keyValueRepository';
+import { buildRecordWrite } from './recordRepository';
+
+/**
+ * @typedef {object} ChangeSet
+ * @property {import('./recordTypes').StoredRecord[]} [records]
+ * @property {object} [deviceState] A patch.
+ * @property {object} [accountState] A patch.
+ * @property {Array<[string, unknown[]?]>} [statements]
+ *   Sync bookkeeping that runs first and that onCommit does not receive.
+ *
+ * @typedef {ReturnType<typeof createStorage>} Storage
+ */
+
+/**
+ * Creates the database's only writer.
+ * @param {import('../services/types').Database} database
+ * @param {(changes: ChangeSet) => void} onCommit
+ */
+export function createStorage(database, onCommit) {
+  const mutex = new Mutex();
+
+  /**
+   * Commits the result of prepareChanges atomically. No other write runs between the reads of
+   * prepareChanges and the commit.
+   * @param {() => ChangeSet | Promise<ChangeSet>} prepareChanges
+   */
+  function runTransaction(prepareChanges) {
+    return mutex.runExclusive(async () => {
+      const { statements = [], records = [], deviceState, accountState } = await prepareChanges();
+      const batch = [
+        ...statements,
+        ...records.map(buildRecordWrite),
+        ...buildValueWrites('device_state', deviceState),
+        ...buildValueWrites('account_state', accountState),
+      ];
+      if (batch.length > 0) {
+        await database.executeBatch(batch);
+        onCommit({ records, deviceState, accountState });
+      }
+    });
+  }
+
+  return { database, runTransaction };
+}
