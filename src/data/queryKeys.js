@@ -1,0 +1,7 @@
+export const queryKeys = {
+  coverage: ['coverage'],
+  placeSearch: request => ['placeSearch', request],
+  routeSearch: request => ['routeSearch', request],
+  practiceRoutes: request => ['practiceRoutes', request],
+  account: accountId => ['account', accountId],
+};
