@@ -1,0 +1,8 @@
+import { entitiesReducer } from './entitiesReducer';
+import { createKeyValueReducer } from './keyValueReducer';
+
+export const reducers = {
+  entities: entitiesReducer,
+  deviceState: createKeyValueReducer('deviceState'),
+  accountState: createKeyValueReducer('accountState'),
+};
