@@ -1,0 +1,11 @@
+export function createFakeHaptics() {
+  const playedCues = [];
+
+  return {
+    playCue(cue) {
+      playedCues.push(cue);
+    },
+
+    playedCues,
+  };
+}
