@@ -1,0 +1,42 @@
+package main
+
+import (
+	"context"
+	"errors"
+	"fmt"
+	"log/slog"
+	"net"
+	"os"
+
+	"layby/internal/app"
+	"layby/internal/config"
+	"layby/internal/database"
+	"layby/internal/httpapi"
+)
+
+func runServe(ctx context.Context, args []string) (err error) {
+	if len(args) > 0 {
+		return fmt.Errorf("unexpected argument %q; settings are environment variables", args[0])
+	}
+	settings, err := config.LoadServer(os.Environ())
+	if err != nil {
+		return err
+	}
+	db, err := database.Open(ctx, settings.DatabaseURL)
+	if err != nil {
+		return err
+	}
+	defer func() { err = errors.Join(err, database.Close(db)) }()
+
+	logger := slog.New(slog.NewJSONHandler(os.Stdout, nil))
+	server, err := app.New(ctx, app.Options{Settings: settings, DB: db, Logger: logger, RateLimits: httpapi.DefaultRateLimits()})
+	if err != nil {
+		return err
+	}
+	listener, err := net.Listen("tcp", settings.HTTPAddr)
+	if err != nil {
+		return fmt.Errorf("bind HTTP_ADDR: %w", err)
+	}
+	logger.Info("listening", "address", listener.Addr().String())
+	return server.Serve(ctx, listener)
+}

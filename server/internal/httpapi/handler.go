@@ -1,0 +1,12 @@
+// Package httpapi serves openapi.yaml over HTTP. It is the only handwritten package that imports Echo.
+package httpapi
+
+import (
+	"gorm.io/gorm"
+)
+
+// Handler implements api.StrictServerInterface. Its methods return failures as errors, and
+// writeError maps them to responses.
+type Handler struct {
+	DB *gorm.DB
+}
