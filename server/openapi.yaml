@@ -665,6 +665,20 @@ components:
         remainingCount:
           type: integer
           description: Records after this page.
+    SyncSubscription:
+      type: object
+      description: The client's first WebSocket message.
+      required: [token]
+      properties:
+        token: { type: string }
+    SyncEvent:
+      type: object
+      description: >-
+        Every event tells the client to pull. ready is sent once, when the subscription is active;
+        changed follows a write by another auth session of the account.
+      required: [type]
+      properties:
+        type: { type: string, enum: [ready, changed] }
     TimeOfDay: { type: string, pattern: '^([01][0-9]|2[0-3]):[0-5][0-9]$' }
     ProfileData:
       type: object
