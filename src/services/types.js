@@ -83,6 +83,8 @@
  *
  * @typedef {object} DisplayService
  * @property {(isEnabled: boolean) => void} setKeepAwake
+ * @property {(scheme: 'light' | 'dark' | 'system') => void} setColorScheme
+ *   Themes the system's own views: keyboard, dialogs and navigation bar.
  * @property {() => number} useFontScale A hook for the system text size; 1 is the default.
  *
  * @typedef {object} AccessibilityService

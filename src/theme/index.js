@@ -1,0 +1,2 @@
+export { createStylesHook } from './createStylesHook';
+export { ThemeProvider, useTheme } from './ThemeProvider';
