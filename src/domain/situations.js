@@ -1,0 +1,11 @@
+export const SITUATIONS = [
+  'highways',
+  'bridges',
+  'merging',
+  'night',
+  'rain',
+  'busyIntersections',
+  'parking',
+  'passengers',
+  'afterIncident',
+];
