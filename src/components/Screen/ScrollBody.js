@@ -1,0 +1,27 @@
+import { ScrollView, View } from 'react-native';
+import { useTheme } from '../../theme';
+import { useScreenStyles } from './useScreenStyles';
+
+/**
+ * Scrolling content above a fixed `footer`. With large text the footer scrolls
+ * too, since it would otherwise leave little room for the content.
+ */
+export function ScrollBody({ footer, contentStyle, children, ...scrollProps }) {
+  const styles = useScreenStyles();
+  const { isLargeText } = useTheme();
+  const footerView = footer ? <View style={styles.footer}>{footer}</View> : null;
+
+  return (
+    <>
+      <ScrollView
+        contentContainerStyle={styles.scrollContainer}
+        keyboardShouldPersistTaps="handled"
+        {...scrollProps}
+      >
+        <View style={[styles.content, contentStyle]}>{children}</View>
+        {isLargeText ? footerView : null}
+      </ScrollView>
+      {isLargeText ? null : footerView}
+    </>
+  );
+}

@@ -1,0 +1,18 @@
+import { createStylesHook } from '../../theme';
+
+/** The padding and rhythm that all kinds of screen share. */
+export const useScreenStyles = createStylesHook(({ sizes, spacing }) => ({
+  scrollContainer: { flexGrow: 1 },
+  content: {
+    flexGrow: 1,
+    gap: spacing.sm,
+    paddingHorizontal: sizes.screenPadding,
+    paddingTop: spacing.sm,
+    paddingBottom: spacing.lg,
+  },
+  footer: {
+    gap: spacing.xs,
+    paddingHorizontal: sizes.screenPadding,
+    paddingVertical: spacing.xs,
+  },
+}));
