@@ -1,0 +1,3 @@
+export function SyncLifecycle() {
+  return null;
+}

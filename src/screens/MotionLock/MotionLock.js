@@ -1,0 +1,3 @@
+export function MotionLock({ children }) {
+  return children;
+}

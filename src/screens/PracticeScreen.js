@@ -1,0 +1,13 @@
+import { useTranslation } from 'react-i18next';
+import { Screen } from '../components/Screen/Screen';
+import { TabHeader } from '../components/Screen/TabHeader';
+
+export function PracticeScreen() {
+  const { t } = useTranslation();
+
+  return (
+    <Screen>
+      <TabHeader title={t('tabs.Practice')} />
+    </Screen>
+  );
+}

@@ -1,0 +1,3 @@
+export function ReminderLifecycle() {
+  return null;
+}
