@@ -4,6 +4,7 @@ export function createFakeDisplay() {
   const listeners = new Set();
   let fontScale = 1;
   let isKeepAwakeEnabled = false;
+  let colorScheme = 'system';
 
   function subscribe(listener) {
     listeners.add(listener);
@@ -14,10 +15,14 @@ export function createFakeDisplay() {
     setKeepAwake(isEnabled) {
       isKeepAwakeEnabled = isEnabled;
     },
+    setColorScheme(value) {
+      colorScheme = value;
+    },
     useFontScale() {
       return useSyncExternalStore(subscribe, () => fontScale);
     },
 
+    getColorScheme: () => colorScheme,
     isKeepAwakeEnabled: () => isKeepAwakeEnabled,
     setFontScale(value) {
       fontScale = value;

@@ -8,7 +8,7 @@ export function createFakeLocation() {
   const permission = createFakePermission('granted');
   const watchers = new Set();
   let speedKph = 0;
-  let position = { lat: 44.5, lng: -72.5 };
+  let position = { lat: 42.5, lng: -72.5 };
 
   function reportSpeed({ onSample, onDisabled }) {
     if (permission.hasPermissionStatus('unavailable')) {
