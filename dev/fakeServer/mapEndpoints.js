@@ -1,0 +1,4 @@
+/** @returns {import('./createFakeServer').Endpoints} */
+export function createMapEndpoints() {
+  return {};
+}
