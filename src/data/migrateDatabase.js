@@ -3,7 +3,6 @@ import { MIGRATIONS } from './migrations';
 /**
  * Applies the outstanding migrations, each in one transaction.
  * @param {import('../services/types').Database} database
- * @returns {Promise<{isNew: boolean}>}
  */
 export async function migrateDatabase(database, migrations = MIGRATIONS) {
   const [{ user_version: schemaVersion }] = await database.query('PRAGMA user_version');
@@ -16,5 +15,4 @@ export async function migrateDatabase(database, migrations = MIGRATIONS) {
     const statements = [...migrations[version], `PRAGMA user_version = ${version + 1}`];
     await database.executeBatch(statements.map(sql => [sql]));
   }
-  return { isNew: schemaVersion === 0 };
 }
