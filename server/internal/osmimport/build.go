@@ -1,0 +1,76 @@
+package osmimport
+
+import (
+	"cmp"
+	"context"
+	"errors"
+	"fmt"
+	"slices"
+
+	"github.com/paulmach/orb"
+
+	"layby/internal/roadgraph"
+)
+
+// ErrNoRoads means that a file is valid OSM data but holds nothing to route on.
+var ErrNoRoads = errors.New("file has no connected roads that a car may use")
+
+// Options configures BuildGraph.
+type Options struct {
+	// DrivingSide is detected from the direction of the extract's roundabouts when empty.
+	DrivingSide roadgraph.DrivingSide
+	// OnProgress, if set, receives the fraction of the file reading that is done, from 0 to 1.
+	OnProgress func(fraction float64)
+}
+
+// builder holds the graph under construction and the OSM data behind each of its elements.
+type builder struct {
+	*extract
+	graph *roadgraph.Graph
+	// segmentNodes is indexed by SegmentID.
+	segmentNodes [][]nodeIndex
+	junctions    map[roadgraph.JunctionID]*junction
+	rules        *turnRules
+	// edgeHistories is indexed by EdgeID; see turnRules.
+	edgeHistories [][]directedSegment
+}
+
+// BuildGraph builds the road graph of the .osm.pbf or OSM XML file at path.
+// Its error wraps ErrNoRoads or one of the errors of ScanFile.
+func BuildGraph(ctx context.Context, path string, options Options) (*roadgraph.Graph, error) {
+	source, err := readExtract(ctx, path, options.OnProgress)
+	if err != nil {
+		return nil, err
+	}
+	graph := &roadgraph.Graph{
+		DataDate:    source.header.DataDate,
+		DrivingSide: cmp.Or(options.DrivingSide, source.detectDrivingSide()),
+	}
+	graphBuilder := &builder{extract: source, graph: graph}
+	for _, runStep := range []func(){
+		graphBuilder.addSegments,
+		graphBuilder.collectJunctions,
+		graphBuilder.resolveRestrictions,
+		graphBuilder.addEdges,
+		graphBuilder.addTurns,
+		graphBuilder.addExitNames,
+		graphBuilder.measureStructures,
+		graphBuilder.assignComponents,
+		graphBuilder.assignAccessZones,
+		graphBuilder.addCarParks,
+	} {
+		if err := ctx.Err(); err != nil {
+			return nil, err
+		}
+		runStep()
+	}
+	if !slices.ContainsFunc(graph.Edges, func(edge roadgraph.Edge) bool { return edge.Component != 0 }) {
+		return nil, fmt.Errorf("read map file %s: %w", path, ErrNoRoads)
+	}
+	graph.Bounds = orb.MultiPoint(graph.Points).Bound()
+	return graph, nil
+}
+
+func (b *builder) getWay(segment roadgraph.SegmentID) *roadWay {
+	return &b.ways[b.graph.Segments[segment].Road]
+}
