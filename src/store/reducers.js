@@ -1,3 +1,4 @@
+import { driveSlice } from './driveSlice';
 import { entitiesReducer } from './entitiesReducer';
 import { createKeyValueReducer } from './keyValueReducer';
 
@@ -5,4 +6,5 @@ export const reducers = {
   entities: entitiesReducer,
   deviceState: createKeyValueReducer('deviceState'),
   accountState: createKeyValueReducer('accountState'),
+  drive: driveSlice.reducer,
 };
