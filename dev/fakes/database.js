@@ -1,8 +1,8 @@
-import initSqlJs from 'sql.js/dist/sql-wasm-inline.js';
+import initSqlJs from 'sql.js';
 import { createFailureSwitch } from './failureSwitch';
 
 /** Compiles SQLite on the first call; later calls resolve the same module. */
-export const loadSqlite = () => initSqlJs();
+export const loadSqlite = config => initSqlJs(config);
 
 /**
  * An in-memory SQLite database that keeps its content when it is opened again.
@@ -10,14 +10,15 @@ export const loadSqlite = () => initSqlJs();
  * @param {object} [options]
  * @param {Uint8Array} [options.initialFile] A database file to start from.
  * @param {(file: Uint8Array) => Promise<void>} [options.saveFile] Called after each commit.
+ * @param {object} [options.sqlJsConfig] In a browser, locates the WebAssembly file.
  */
-export function createFakeDatabase({ initialFile, saveFile } = {}) {
+export function createFakeDatabase({ initialFile, saveFile, sqlJsConfig } = {}) {
   const openFailure = createFailureSwitch('openDatabase');
   const writeFailure = createFailureSwitch('executeBatch');
   let connectionPromise;
 
   function getConnection() {
-    connectionPromise ??= loadSqlite().then(sqlite => new sqlite.Database(initialFile));
+    connectionPromise ??= loadSqlite(sqlJsConfig).then(sqlite => new sqlite.Database(initialFile));
     return connectionPromise;
   }
 
