@@ -6,6 +6,7 @@ const UNTRANSPILED_PACKAGES = [
   '@noble',
   '@reduxjs',
   '@scure',
+  'cheap-ruler',
   'immer',
   'react-redux',
   'standard-navigation',
