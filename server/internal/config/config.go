@@ -6,7 +6,6 @@ import (
 	"fmt"
 	"net"
 	"net/mail"
-	"net/url"
 	"strings"
 
 	"github.com/caarlos0/env/v11"
@@ -28,12 +27,12 @@ type Storage struct {
 // Server holds the settings of `layby serve`.
 type Server struct {
 	Storage
-	RedisURL       string   `env:"REDIS_URL,notEmpty"`
-	SMTPURL        string   `env:"SMTP_URL,notEmpty"`
-	MailFrom       string   `env:"MAIL_FROM,notEmpty"`
-	JWTSecret      string   `env:"JWT_SECRET,notEmpty"`
-	HTTPAddr       string   `env:"HTTP_ADDR" envDefault:":8080"`
-	TrustedProxies IPRanges `env:"TRUSTED_PROXIES"`
+	RedisURL       string     `env:"REDIS_URL,notEmpty"`
+	SMTPServer     SMTPServer `env:"SMTP_URL,notEmpty"`
+	MailFrom       string     `env:"MAIL_FROM,notEmpty"`
+	JWTSecret      string     `env:"JWT_SECRET,notEmpty"`
+	HTTPAddr       string     `env:"HTTP_ADDR" envDefault:":8080"`
+	TrustedProxies IPRanges   `env:"TRUSTED_PROXIES"`
 }
 
 // LoadStorage parses environment, which has the format of os.Environ.
@@ -67,9 +66,6 @@ func (s Server) validate() error {
 	if _, err := redis.ParseURL(s.RedisURL); err != nil {
 		failures = append(failures, errors.New("REDIS_URL must have the form redis://:PASSWORD@HOST:PORT/INDEX"))
 	}
-	if !isSMTPURL(s.SMTPURL) {
-		failures = append(failures, errors.New("SMTP_URL must have the form SCHEME://USER:PASSWORD@HOST:PORT, where SCHEME is smtp, smtps or smtp+insecure"))
-	}
 	if _, err := mail.ParseAddress(s.MailFrom); err != nil {
 		failures = append(failures, fmt.Errorf("MAIL_FROM must be an e-mail address: %w", err))
 	}
@@ -80,14 +76,6 @@ func (s Server) validate() error {
 		failures = append(failures, fmt.Errorf("HTTP_ADDR must have the form HOST:PORT: %w", err))
 	}
 	return errors.Join(failures...)
-}
-
-func isSMTPURL(rawURL string) bool {
-	parsed, err := url.Parse(rawURL)
-	if err != nil || parsed.Hostname() == "" || parsed.Port() == "" {
-		return false
-	}
-	return parsed.Scheme == "smtp" || parsed.Scheme == "smtps" || parsed.Scheme == "smtp+insecure"
 }
 
 // isStrongSecret rejects short secrets, and padded or repeated ones such as "changemechangeme...".
