@@ -1,0 +1,76 @@
+package syncstore
+
+import (
+	"context"
+	"fmt"
+
+	"gorm.io/gorm"
+	"gorm.io/gorm/clause"
+)
+
+const (
+	maxPageRecordCount = 1000
+	// A page ends with the record that reaches pageByteThreshold.
+	pageByteThreshold = 2 << 20
+)
+
+// Page is a run of records in revision order.
+type Page struct {
+	Records        []Record
+	Cursor         string
+	RemainingCount int64
+}
+
+// Pull returns the first page of records changed after cursor, which is empty on the first pull.
+func (s *Store) Pull(ctx context.Context, scope Scope, cursor string) (Page, error) {
+	page := Page{Cursor: cursor}
+	err := s.lockScope(ctx, scope, clause.LockingStrengthShare, func(tx *gorm.DB, account *accountState) error {
+		startRevision, err := resolveCursor(tx, scope, cursor)
+		if err != nil {
+			return err
+		}
+		var endRevision int64
+		if page.Records, endRevision, err = s.readPage(tx, scope, startRevision); err != nil {
+			return err
+		}
+		if cursor != "" && endRevision == startRevision {
+			return nil
+		}
+		if endRevision < account.Revision {
+			if err := selectRowsAfter(tx, scope, endRevision).Count(&page.RemainingCount).Error; err != nil {
+				return fmt.Errorf("count remaining records: %w", err)
+			}
+		}
+		page.Cursor, err = s.issueCursor(tx, scope, endRevision)
+		return err
+	})
+	return page, err
+}
+
+// readPage returns startRevision as endRevision when no row follows it.
+func (s *Store) readPage(tx *gorm.DB, scope Scope, startRevision int64) (records []Record, endRevision int64, err error) {
+	var rows []recordRow
+	if err := selectRowsAfter(tx, scope, startRevision).Order("revision").Limit(maxPageRecordCount).Find(&rows).Error; err != nil {
+		return nil, 0, fmt.Errorf("load changed records: %w", err)
+	}
+	endRevision = startRevision
+	byteCount := 0
+	for _, row := range rows {
+		record, isPresent, err := s.decodeRow(row)
+		if err != nil {
+			return nil, 0, err
+		}
+		if isPresent {
+			records = append(records, record)
+		}
+		endRevision = row.Revision
+		if byteCount += row.ByteCount; byteCount >= pageByteThreshold {
+			break
+		}
+	}
+	return records, endRevision, nil
+}
+
+func selectRowsAfter(tx *gorm.DB, scope Scope, revision int64) *gorm.DB {
+	return tx.Model(&recordRow{}).Scopes(scope.filterRows).Where("revision > ?", revision)
+}

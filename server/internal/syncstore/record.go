@@ -1,0 +1,37 @@
+package syncstore
+
+import "maps"
+
+// Record is a SyncRecord of openapi.yaml.
+type Record struct {
+	Data    map[string]any `json:"data"`
+	Deleted bool           `json:"deleted"`
+	ID      string         `json:"id"`
+	Type    string         `json:"type"`
+	// Versions holds one version per field of Data. Versions compare as strings.
+	Versions map[string]string `json:"versions"`
+}
+
+// mergeRecords lets a tombstone win, and otherwise each field's higher version. stored is the zero
+// Record when there is none. testdata/merge-vectors.json holds the app's merge to the same results.
+func mergeRecords(stored, incoming Record) Record {
+	merged := Record{
+		Type:     incoming.Type,
+		ID:       incoming.ID,
+		Deleted:  stored.Deleted || incoming.Deleted,
+		Data:     map[string]any{},
+		Versions: map[string]string{},
+	}
+	if merged.Deleted {
+		return merged
+	}
+	maps.Copy(merged.Data, stored.Data)
+	maps.Copy(merged.Versions, stored.Versions)
+	for field, version := range incoming.Versions {
+		if version > merged.Versions[field] {
+			merged.Data[field] = incoming.Data[field]
+			merged.Versions[field] = version
+		}
+	}
+	return merged
+}

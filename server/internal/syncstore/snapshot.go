@@ -1,0 +1,44 @@
+package syncstore
+
+import (
+	"context"
+
+	"github.com/google/uuid"
+	"gorm.io/gorm"
+	"gorm.io/gorm/clause"
+)
+
+// Snapshot reads an account's records while no push can change them.
+type Snapshot struct {
+	store     *Store
+	tx        *gorm.DB
+	accountID uuid.UUID
+}
+
+// ReadSnapshot calls read with a Snapshot that is valid until read returns.
+func (s *Store) ReadSnapshot(ctx context.Context, accountID uuid.UUID, read func(Snapshot) error) error {
+	return s.lockAccount(ctx, accountID, clause.LockingStrengthShare, func(tx *gorm.DB, _ *accountState) error {
+		return read(Snapshot{store: s, tx: tx, accountID: accountID})
+	})
+}
+
+// VisitRecords calls visit for each record of collection except tombstones, holding one page in memory.
+func (s Snapshot) VisitRecords(collection Collection, visit func(Record) error) error {
+	scope := Scope{AccountID: s.accountID, Collection: collection}
+	var startRevision int64
+	for {
+		records, endRevision, err := s.store.readPage(s.tx, scope, startRevision)
+		if err != nil || endRevision == startRevision {
+			return err
+		}
+		for _, record := range records {
+			if record.Deleted {
+				continue
+			}
+			if err := visit(record); err != nil {
+				return err
+			}
+		}
+		startRevision = endRevision
+	}
+}
