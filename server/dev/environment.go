@@ -3,6 +3,7 @@ package main
 import (
 	"context"
 	"errors"
+	"log/slog"
 	"os"
 	"slices"
 
@@ -10,17 +11,25 @@ import (
 
 	"layby/dev/devdatabase"
 	"layby/dev/devsettings"
+	"layby/dev/inbox"
 	"layby/internal/config"
 )
 
 // runWithEnvironment creates the server's storage and stand-ins, runs the server, and releases them.
 func runWithEnvironment(ctx context.Context, isEphemeral bool) (err error) {
+	mailInbox := inbox.New()
+	if err := mailInbox.Start(); err != nil {
+		return err
+	}
+	defer func() { err = errors.Join(err, mailInbox.Stop()) }()
+
+	logLevel := slog.LevelInfo
 	defaults := []string{
 		"HTTP_ADDR=127.0.0.1:8080",
 		"DATA_DIR=.data",
 		"JWT_SECRET=" + devsettings.JWTSecret,
 		"MAIL_FROM=" + devsettings.MailFrom,
-		"SMTP_URL=smtp+insecure://127.0.0.1:2525",
+		"SMTP_URL=" + mailInbox.GetURL(),
 	}
 	var overrides []string
 
@@ -35,6 +44,7 @@ func runWithEnvironment(ctx context.Context, isEphemeral bool) (err error) {
 			return createErr
 		}
 		defer func() { err = errors.Join(err, os.RemoveAll(dataDir)) }()
+		logLevel = slog.LevelWarn
 		defaults = append(defaults, "HTTP_ADDR=127.0.0.1:0")
 		overrides = append(overrides, "DATABASE_URL="+databaseURL, "DATA_DIR="+dataDir)
 	} else {
@@ -59,5 +69,6 @@ func runWithEnvironment(ctx context.Context, isEphemeral bool) (err error) {
 	if err != nil {
 		return err
 	}
-	return runServer(ctx, settings)
+	logger := slog.New(slog.NewTextHandler(os.Stderr, &slog.HandlerOptions{Level: logLevel}))
+	return runServer(ctx, settings, mailInbox, logger)
 }

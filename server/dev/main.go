@@ -12,8 +12,10 @@ import (
 	"os"
 	"os/signal"
 	"syscall"
+	"time"
 
 	"layby/dev/devsettings"
+	"layby/dev/inbox"
 	"layby/internal/app"
 	"layby/internal/config"
 	"layby/internal/database"
@@ -34,7 +36,7 @@ func main() {
 	}
 }
 
-func runServer(ctx context.Context, settings config.Server) (err error) {
+func runServer(ctx context.Context, settings config.Server, mailInbox *inbox.Inbox, logger *slog.Logger) (err error) {
 	listener, err := net.Listen("tcp", settings.HTTPAddr)
 	if err != nil {
 		return fmt.Errorf("%w; set HTTP_ADDR to use another address", err)
@@ -48,13 +50,13 @@ func runServer(ctx context.Context, settings config.Server) (err error) {
 		return err
 	}
 
-	logger := slog.New(slog.NewTextHandler(os.Stderr, nil))
-	server, err := app.New(ctx, app.Options{Settings: settings, DB: db, Logger: logger, RateLimits: devsettings.GetRateLimits()})
+	server, err := app.New(ctx, app.Options{Settings: settings, DB: db, Logger: logger, RateLimits: devsettings.GetRateLimits(), Now: time.Now})
 	if err != nil {
 		return err
 	}
 	mux := http.NewServeMux()
 	mux.Handle("/", server.Handler)
+	mux.Handle("GET /dev/mail", mailInbox)
 	server.Handler = mux
 
 	fmt.Printf("Layby API ready at http://%s\n", listener.Addr())

@@ -7,6 +7,7 @@ import (
 	"log/slog"
 	"net"
 	"os"
+	"time"
 
 	"layby/internal/app"
 	"layby/internal/config"
@@ -29,7 +30,7 @@ func runServe(ctx context.Context, args []string) (err error) {
 	defer func() { err = errors.Join(err, database.Close(db)) }()
 
 	logger := slog.New(slog.NewJSONHandler(os.Stdout, nil))
-	server, err := app.New(ctx, app.Options{Settings: settings, DB: db, Logger: logger, RateLimits: httpapi.DefaultRateLimits()})
+	server, err := app.New(ctx, app.Options{Settings: settings, DB: db, Logger: logger, RateLimits: httpapi.DefaultRateLimits(), Now: time.Now})
 	if err != nil {
 		return err
 	}

@@ -15,5 +15,5 @@ const (
 // GetRateLimits returns limits per IP address that no benchmark reaches.
 func GetRateLimits() httpapi.RateLimits {
 	limit := httpapi.RateLimit{Interval: time.Microsecond, Burst: 1_000_000}
-	return httpapi.RateLimits{Search: limit, SignIn: limit, Other: limit}
+	return httpapi.RateLimits{Search: limit, SignIn: limit, Export: limit, Other: limit}
 }

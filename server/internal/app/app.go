@@ -5,6 +5,7 @@ import (
 	"context"
 	"log/slog"
 	"net/http"
+	"time"
 
 	"gorm.io/gorm"
 
@@ -19,6 +20,7 @@ type Options struct {
 	DB         *gorm.DB
 	Logger     *slog.Logger
 	RateLimits httpapi.RateLimits
+	Now        func() time.Time
 }
 
 // App is one replica of the server.
@@ -34,9 +36,12 @@ func New(ctx context.Context, options Options) (*App, error) {
 	if err := database.CheckMigrated(ctx, options.DB); err != nil {
 		return nil, err
 	}
-	router, err := httpapi.NewRouter(&httpapi.Handler{
-		DB: options.DB,
-	}, httpapi.RouterOptions{
+	app := &App{}
+	handler := &httpapi.Handler{DB: options.DB}
+	if err := app.wireAccounts(ctx, options, handler); err != nil {
+		return nil, err
+	}
+	router, err := httpapi.NewRouter(handler, httpapi.RouterOptions{
 		Logger:         options.Logger,
 		RateLimits:     options.RateLimits,
 		TrustedProxies: options.Settings.TrustedProxies,
@@ -44,5 +49,6 @@ func New(ctx context.Context, options Options) (*App, error) {
 	if err != nil {
 		return nil, err
 	}
-	return &App{Handler: router}, nil
+	app.Handler = router
+	return app, nil
 }

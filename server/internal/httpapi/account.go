@@ -2,59 +2,36 @@ package httpapi
 
 import (
 	"context"
+	"errors"
+	"io"
+	"net/http"
+
+	"github.com/labstack/echo/v4"
 
 	"layby/internal/api"
-	"layby/internal/apperror"
 )
 
-func (h *Handler) DeleteAccount(context.Context, api.DeleteAccountRequestObject) (api.DeleteAccountResponseObject, error) {
-	return nil, apperror.New(apperror.Unavailable, "accounts are not available")
+func (h *Handler) GetAccount(ctx context.Context, _ api.GetAccountRequestObject) (api.GetAccountResponseObject, error) {
+	account, err := h.Accounts.GetAccount(ctx, getSession(ctx))
+	return api.GetAccount200JSONResponse(account), err
 }
 
-func (h *Handler) GetAccount(context.Context, api.GetAccountRequestObject) (api.GetAccountResponseObject, error) {
-	return nil, apperror.New(apperror.Unavailable, "accounts are not available")
+func (h *Handler) DeleteAccount(ctx context.Context, _ api.DeleteAccountRequestObject) (api.DeleteAccountResponseObject, error) {
+	return api.DeleteAccount204Response{}, h.Accounts.DeleteAccount(ctx, getSession(ctx).AccountID)
 }
 
-func (h *Handler) RevokeOtherSessions(context.Context, api.RevokeOtherSessionsRequestObject) (api.RevokeOtherSessionsResponseObject, error) {
-	return nil, apperror.New(apperror.Unavailable, "accounts are not available")
+func (h *Handler) ExportAccount(ctx context.Context, _ api.ExportAccountRequestObject) (api.ExportAccountResponseObject, error) {
+	export, err := h.Accounts.OpenExport(ctx, getSession(ctx))
+	return exportResponse{export}, err
 }
 
-func (h *Handler) RequestCode(context.Context, api.RequestCodeRequestObject) (api.RequestCodeResponseObject, error) {
-	return nil, apperror.New(apperror.Unavailable, "accounts are not available")
+// exportResponse streams a file; the generated response type would hold the whole export in memory.
+type exportResponse struct {
+	export io.ReadCloser
 }
 
-func (h *Handler) RevokeSession(context.Context, api.RevokeSessionRequestObject) (api.RevokeSessionResponseObject, error) {
-	return nil, apperror.New(apperror.Unavailable, "accounts are not available")
-}
-
-func (h *Handler) VerifyCode(context.Context, api.VerifyCodeRequestObject) (api.VerifyCodeResponseObject, error) {
-	return nil, apperror.New(apperror.Unavailable, "accounts are not available")
-}
-
-func (h *Handler) ExportAccount(context.Context, api.ExportAccountRequestObject) (api.ExportAccountResponseObject, error) {
-	return nil, apperror.New(apperror.Unavailable, "accounts are not available")
-}
-
-func (h *Handler) PullProgress(context.Context, api.PullProgressRequestObject) (api.PullProgressResponseObject, error) {
-	return nil, apperror.New(apperror.Unavailable, "accounts are not available")
-}
-
-func (h *Handler) PushProgress(context.Context, api.PushProgressRequestObject) (api.PushProgressResponseObject, error) {
-	return nil, apperror.New(apperror.Unavailable, "accounts are not available")
-}
-
-func (h *Handler) DeleteRoutes(context.Context, api.DeleteRoutesRequestObject) (api.DeleteRoutesResponseObject, error) {
-	return nil, apperror.New(apperror.Unavailable, "accounts are not available")
-}
-
-func (h *Handler) PullRoutes(context.Context, api.PullRoutesRequestObject) (api.PullRoutesResponseObject, error) {
-	return nil, apperror.New(apperror.Unavailable, "accounts are not available")
-}
-
-func (h *Handler) PushRoutes(context.Context, api.PushRoutesRequestObject) (api.PushRoutesResponseObject, error) {
-	return nil, apperror.New(apperror.Unavailable, "accounts are not available")
-}
-
-func (h *Handler) RegisterRouteKey(context.Context, api.RegisterRouteKeyRequestObject) (api.RegisterRouteKeyResponseObject, error) {
-	return nil, apperror.New(apperror.Unavailable, "accounts are not available")
+func (r exportResponse) VisitExportAccountResponse(writer http.ResponseWriter) error {
+	writer.Header().Set(echo.HeaderContentType, echo.MIMEApplicationJSON)
+	_, err := io.Copy(writer, r.export)
+	return errors.Join(err, r.export.Close())
 }

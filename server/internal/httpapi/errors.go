@@ -75,7 +75,10 @@ func classifyError(err error) *apperror.Error {
 		}
 		return apperror.New(apperror.InvalidRequest, "%v", httpError.Message)
 	}
-	if database.IsUnavailable(err) || errors.Is(err, context.DeadlineExceeded) || errors.Is(err, context.Canceled) {
+	if errors.Is(err, context.Canceled) {
+		return apperror.New(apperror.Unavailable, "the client cancelled the request")
+	}
+	if database.IsUnavailable(err) || errors.Is(err, context.DeadlineExceeded) {
 		return apperror.New(apperror.Unavailable, "the service is temporarily unavailable").WithCause(err)
 	}
 	return apperror.New(apperror.Internal, "internal server error").WithCause(err)

@@ -25,6 +25,7 @@ type RateLimit struct {
 type RateLimits struct {
 	Search RateLimit
 	SignIn RateLimit
+	Export RateLimit
 	Other  RateLimit
 }
 
@@ -33,12 +34,16 @@ func DefaultRateLimits() RateLimits {
 	return RateLimits{
 		Search: RateLimit{Interval: 200 * time.Millisecond, Burst: 60},
 		SignIn: RateLimit{Interval: 5 * time.Second, Burst: 30},
+		Export: RateLimit{Interval: 20 * time.Second, Burst: 5},
 		Other:  RateLimit{Interval: 50 * time.Millisecond, Burst: 300},
 	}
 }
 
 func limitRates(limits RateLimits) echo.MiddlewareFunc {
-	limitSearch, limitSignIn, limitOther := newRateLimiter(limits.Search), newRateLimiter(limits.SignIn), newRateLimiter(limits.Other)
+	limitSearch := newRateLimiter(limits.Search)
+	limitSignIn := newRateLimiter(limits.SignIn)
+	limitExport := newRateLimiter(limits.Export)
+	limitOther := newRateLimiter(limits.Other)
 	return func(next echo.HandlerFunc) echo.HandlerFunc {
 		return func(c echo.Context) error {
 			switch c.Path() {
@@ -48,6 +53,8 @@ func limitRates(limits RateLimits) echo.MiddlewareFunc {
 				return limitSearch(next)(c)
 			case "/auth/request-code", "/auth/verify":
 				return limitSignIn(next)(c)
+			case "/export":
+				return limitExport(next)(c)
 			default:
 				return limitOther(next)(c)
 			}

@@ -1,12 +1,14 @@
 package httpapi
 
 import (
+	"compress/gzip"
 	"fmt"
 	"log/slog"
 	"net"
 	"net/http"
 	"time"
 
+	"github.com/getkin/kin-openapi/openapi3"
 	"github.com/getkin/kin-openapi/openapi3filter"
 	"github.com/labstack/echo/v4"
 	"github.com/labstack/echo/v4/middleware"
@@ -15,7 +17,10 @@ import (
 	"layby/internal/api"
 )
 
-const requestTimeout = 30 * time.Second
+const (
+	requestTimeout     = 30 * time.Second
+	minCompressedBytes = 2 << 10
+)
 
 // RouterOptions configure the middleware.
 type RouterOptions struct {
@@ -44,17 +49,44 @@ func NewRouter(handler *Handler, options RouterOptions) (http.Handler, error) {
 				return fmt.Errorf("panic: %v\n%s", err, stack)
 			},
 		}),
+		setResponseHeaders,
 		limitRates(options.RateLimits),
 		limitBodySize,
 		middleware.ContextTimeout(requestTimeout),
+		authenticateRequests(spec, handler.Auth),
 		oapimiddleware.OapiRequestValidatorWithOptions(spec, &oapimiddleware.Options{
 			DoNotValidateServers: true,
 			Options:              openapi3filter.Options{AuthenticationFunc: openapi3filter.NoopAuthenticationFunc},
-			Skipper:              func(c echo.Context) bool { return spec.Paths.Value(c.Path()) == nil },
+			Skipper:              func(c echo.Context) bool { return findOperation(spec, c) == nil },
+		}),
+		middleware.GzipWithConfig(middleware.GzipConfig{
+			Level:     gzip.BestSpeed,
+			MinLength: minCompressedBytes,
+			// Only progress records are both large and repetitive.
+			Skipper: func(c echo.Context) bool { return c.Path() != "/sync/progress" && c.Path() != "/export" },
 		}),
 	)
 	api.RegisterHandlers(router, api.NewStrictHandler(handler, nil))
+	router.GET(syncEventsPath, handler.subscribeToSyncEvents)
 	return router, nil
+}
+
+// findOperation returns nil for a request that is not an operation of spec.
+func findOperation(spec *openapi3.T, c echo.Context) *openapi3.Operation {
+	pathItem := spec.Paths.Value(c.Path())
+	if pathItem == nil {
+		return nil
+	}
+	return pathItem.Operations()[c.Request().Method]
+}
+
+func setResponseHeaders(next echo.HandlerFunc) echo.HandlerFunc {
+	return func(c echo.Context) error {
+		// The HTTP stacks of both phone platforms otherwise keep responses on disk.
+		c.Response().Header().Set(echo.HeaderCacheControl, "no-store")
+		c.Response().Header().Set(echo.HeaderXContentTypeOptions, "nosniff")
+		return next(c)
+	}
 }
 
 func newIPExtractor(trustedProxies []*net.IPNet) echo.IPExtractor {

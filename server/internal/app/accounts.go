@@ -1,0 +1,74 @@
+package app
+
+import (
+	"context"
+	"errors"
+	"fmt"
+	"path/filepath"
+
+	"github.com/redis/go-redis/v9"
+	"github.com/spf13/afero"
+
+	"layby/internal/account"
+	"layby/internal/accountfiles"
+	"layby/internal/api"
+	"layby/internal/auth"
+	"layby/internal/httpapi"
+	"layby/internal/jobs"
+	"layby/internal/mail"
+	"layby/internal/syncevents"
+	"layby/internal/syncstore"
+)
+
+// wireAccounts builds sign-in, sync and their background workers. It does not contact Redis, so a
+// replica starts and serves searches while Redis is down.
+func (a *App) wireAccounts(ctx context.Context, options Options, handler *httpapi.Handler) error {
+	settings, db, logger, now := options.Settings, options.DB, options.Logger, options.Now
+	spec, err := api.GetSpec()
+	if err != nil {
+		return err
+	}
+	files, err := accountfiles.NewStore(afero.NewOsFs(), filepath.Join(settings.DataDir, "accounts"), logger)
+	if err != nil {
+		return fmt.Errorf("prepare DATA_DIR: %w", err)
+	}
+	// Replicas are the servers that share a database, so its name is their namespace in Redis.
+	var namespace string
+	if err := db.WithContext(ctx).Raw("SELECT current_database()").Scan(&namespace).Error; err != nil {
+		return err
+	}
+	redisOptions, err := redis.ParseURL(settings.RedisURL)
+	if err != nil {
+		return err
+	}
+	redisOptions.ContextTimeoutEnabled = true
+	redisClient := redis.NewClient(redisOptions)
+	queue := jobs.NewQueue(redisClient, namespace)
+
+	handler.Auth = &auth.Service{
+		DB:              db,
+		Secret:          settings.JWTSecret,
+		Now:             now,
+		EnqueueCodeMail: queue.EnqueueCodeMail,
+		SendCodeMail:    mail.Sender{Server: settings.SMTPServer, From: settings.MailFrom}.SendCode,
+	}
+	handler.Events = syncevents.NewHub(redisClient, namespace+":sync-events", logger)
+	handler.Records = &syncstore.Store{DB: db, Files: files, Logger: logger, Now: now, Schemas: spec.Components.Schemas}
+	handler.Accounts = &account.Service{DB: db, Auth: handler.Auth, Records: handler.Records, Files: files, Events: handler.Events, Now: now}
+
+	worker := jobs.Worker{
+		Queue:       queue,
+		Logger:      logger,
+		DeliverCode: handler.Auth.DeliverCode,
+		CleanupSteps: []func(context.Context) error{
+			handler.Auth.DeleteExpired,
+			handler.Records.DeleteExpiredCursors,
+			handler.Records.RemoveOrphanFiles,
+		},
+	}
+	relayEvents := func(ctx context.Context) error {
+		return errors.Join(handler.Events.Run(ctx), redisClient.Close())
+	}
+	a.workers = append(a.workers, worker.Run, relayEvents)
+	return nil
+}
