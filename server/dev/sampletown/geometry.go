@@ -2,6 +2,7 @@ package sampletown
 
 import (
 	"math"
+	"slices"
 
 	"github.com/paulmach/orb"
 	"github.com/paulmach/orb/planar"
@@ -37,7 +38,10 @@ func buildCurve(controlPoints orb.LineString) orb.LineString {
 }
 
 func buildClosedCurve(controlPoints orb.LineString) orb.LineString {
-	return buildCurve(append(controlPoints.Clone(), controlPoints[0]))
+	// The middle one of three laps has no corner where it starts.
+	laps := buildCurve(slices.Concat(controlPoints, controlPoints, controlPoints, controlPoints[:1]))
+	lapLength := len(laps) / 3
+	return laps[lapLength : 2*lapLength+1]
 }
 
 // buildCircle returns a closed, anticlockwise line.

@@ -5,7 +5,7 @@ import "github.com/paulmach/orb"
 // The river divides the town: every route between its banks has a bridge.
 func buildRiverLine() orb.LineString {
 	return buildCurve(orb.LineString{
-		{-150, 3700}, {-480, 2900}, {-360, 2100}, {-60, 1300}, {50, 600}, {-50, -100},
+		{-700, 7000}, {-100, 5800}, {100, 4700}, {-150, 3700}, {-480, 2900}, {-360, 2100}, {-60, 1300}, {50, 600}, {-50, -100},
 		{-20, -900}, {200, -1700}, {420, -2400}, {380, -3200},
 	})
 }

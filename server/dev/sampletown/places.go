@@ -10,7 +10,7 @@ import (
 )
 
 const (
-	houseSpacingM = 30
+	houseSpacingM = 45
 	houseSetbackM = 16
 	// riverClearanceM keeps houses off the river, its meadows and its bridges.
 	riverClearanceM = 330
@@ -91,9 +91,7 @@ func (t *town) addAddresses() {
 			side := float64(1 - 2*(number%2))
 			point := getPointAt(line, float64(number*houseSpacingM), side*houseSetbackM)
 			if planar.DistanceFrom(riverLine, point) > riverClearanceM {
-				t.addNode(point, tagMap{
-					"addr:housenumber": strconv.Itoa(number), "addr:street": roadName, "addr:city": townName, "addr:postcode": "01399",
-				})
+				t.addNode(point, tagMap{"addr:housenumber": strconv.Itoa(number), "addr:street": roadName})
 			}
 		}
 	}

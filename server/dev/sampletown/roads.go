@@ -35,6 +35,11 @@ var roads = []road{
 	{"Hayfield Road", "unclassified", "35 mph", orb.LineString{{-2350, 1780}, {-2380, 2350}, {-2050, 2700}, {-1680, 2500}, {-1620, 1950}}},
 	{"Ashford Road", "unclassified", "40 mph", orb.LineString{{-2050, 2700}, {-2000, 3150}, {-2250, 3700}}},
 	{"Lighthouse Lane", "unclassified", "20 mph", orb.LineString{{-820, -3770}, {-800, -3950}, {-600, -4100}, {-700, -4330}, {-1050, -4330}, {-1100, -4080}, {-800, -3950}}},
+	{"Thistle Crescent", "residential", "20 mph", orb.LineString{{-2800, 1500}, {-2640, 1400}, {-2620, 1220}, {-2760, 1150}, {-2780, 940}}},
+	{"Spinney Close", "residential", "20 mph", orb.LineString{{-2380, 2350}, {-2150, 2300}, {-2000, 2160}, {-1850, 2220}, {-1680, 2500}}},
+	{"Badger Close", "residential", "20 mph", orb.LineString{{-2150, 2300}, {-2080, 2440}, {-1940, 2470}}},
+	{"Apple Farm Road", "unclassified", "30 mph", orb.LineString{{-4000, -460}, {-4050, 0}, {-3850, 400}, {-3300, 450}}},
+	{"Stable Close", "residential", "20 mph", orb.LineString{{-4050, 0}, {-3820, -40}, {-3620, 60}}},
 
 	// East bank
 	{"Water Street", "tertiary", "25 mph", orb.LineString{{480, -950}, {430, 40}, {480, 1000}, {360, 1600}, {250, 2150}}},
@@ -45,6 +50,10 @@ var roads = []road{
 	{"Station Road", "tertiary", "30 mph", orb.LineString{{480, 1000}, {1180, 1050}, {1980, 1180}, {2800, 1300}}},
 	{"Marina Way", "unclassified", "25 mph", orb.LineString{{850, -2620}, {1250, -2720}, {1650, -2600}, {2300, -2800}, {2900, -3200}}},
 	{"Upper Falls Road", "unclassified", "40 mph", orb.LineString{{250, 2150}, {150, 2700}, {330, 3200}, {700, 3700}}},
+	{"Hillcrest Drive", "residential", "20 mph", orb.LineString{{2520, 1850}, {2380, 1690}, {2180, 1720}, {1890, 1660}}},
+	{"Summit Close", "residential", "20 mph", orb.LineString{{2380, 1690}, {2440, 1520}, {2300, 1420}, {2150, 1470}}},
+	{"Cascade Crescent", "residential", "20 mph", orb.LineString{{150, 2700}, {450, 2640}, {760, 2660}, {930, 2440}, {1000, 2130}}},
+	{"Ravine Close", "residential", "20 mph", orb.LineString{{450, 2640}, {480, 2450}, {640, 2370}}},
 }
 
 func (t *town) addRoads() {
