@@ -14,12 +14,17 @@ func (graph *Graph) GetGeometry(segment SegmentID) orb.LineString {
 	return graph.Points[graph.Segments[segment].FirstPoint:graph.Segments[segment].EndPoint]
 }
 
+// ConvertFraction turns a fraction of edge into the same point's fraction of its segment, or the reverse.
+func (graph *Graph) ConvertFraction(edge EdgeID, fraction float64) float64 {
+	if graph.Edges[edge].IsReversed {
+		return 1 - fraction
+	}
+	return fraction
+}
+
 // GetPointAt returns the point that lies fraction of the way along edge.
 func (graph *Graph) GetPointAt(edge EdgeID, fraction float64) orb.Point {
-	if graph.Edges[edge].IsReversed {
-		fraction = 1 - fraction
-	}
-	point, _ := interpolateLine(graph.GetGeometry(graph.Edges[edge].Segment), fraction)
+	point, _ := interpolateLine(graph.GetGeometry(graph.Edges[edge].Segment), graph.ConvertFraction(edge, fraction))
 	return point
 }
 

@@ -3,6 +3,7 @@ package roadgraph
 
 import (
 	"math"
+	"slices"
 	"time"
 
 	"github.com/paulmach/orb"
@@ -114,6 +115,12 @@ func (graph *Graph) GetRoad(edge EdgeID) *Road {
 // GetTurns returns the turns that leave the end of edge.
 func (graph *Graph) GetTurns(edge EdgeID) []Turn {
 	return graph.Turns[graph.Edges[edge].FirstTurn:graph.Edges[edge].EndTurn]
+}
+
+// GetTurn returns the turn from one edge to the next, which must exist.
+func (graph *Graph) GetTurn(from, to EdgeID) Turn {
+	turns := graph.GetTurns(from)
+	return turns[slices.IndexFunc(turns, func(turn Turn) bool { return turn.To == to })]
 }
 
 // GetEndJunction returns the junction at which edge arrives.

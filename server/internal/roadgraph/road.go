@@ -87,7 +87,7 @@ func (set FeatureSet) HasAny(other FeatureSet) bool {
 
 // All yields each feature of the set, in the order of the constants.
 func (set FeatureSet) All(yield func(FeatureSet) bool) {
-	for feature := Highway; feature <= Stop; feature <<= 1 {
+	for feature := Highway; feature != 0; feature <<= 1 {
 		if set.HasAny(feature) && !yield(feature) {
 			return
 		}

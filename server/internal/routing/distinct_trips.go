@@ -1,0 +1,135 @@
+package routing
+
+import (
+	"cmp"
+	"context"
+	"slices"
+
+	"layby/internal/roadgraph"
+)
+
+const (
+	// minDistinctShare is the part of an alternative's length that must lie off each other route.
+	minDistinctShare = 0.25
+	// A third route that is slower than this, relative to the best, is not worth a wider search.
+	maxThirdRouteStretch = 1.15
+)
+
+// stretchBands are the limits, relative to the best duration, to which the search for alternatives
+// widens in turn. Its work grows steeply with the limit, and most requests end in the first bands.
+var stretchBands = []float64{1.03, 1.08, 1.15, 1.3, 1.5}
+
+// tripSelection collects trips that differ enough from one another. The first is the best trip.
+type tripSelection struct {
+	router   *Router
+	trips    []trip
+	edgeSets []edgeSet
+}
+
+// addDistinctTrips appends trips on other roads to trips, up to maxRouteCount. It varies one leg of
+// the best trip at a time, longest first. A variation that is too small to make a distinct trip by
+// itself stays in place while the next leg is varied.
+func (router *Router) addDistinctTrips(ctx context.Context, trips []trip, waypoints []Waypoint, preferences Preferences) []trip {
+	if len(trips) == maxRouteCount {
+		return trips
+	}
+	selection := tripSelection{router: router}
+	for _, legs := range trips {
+		selection.add(legs)
+	}
+	base := trips[0]
+	for _, legIndex := range sortLegsByDuration(base) {
+		start, end := Waypoint{base[legIndex].getStart()}, Waypoint{base[legIndex].getEnd()}
+		if legIndex == 0 {
+			start = waypoints[0]
+		}
+		if legIndex == len(base)-1 {
+			end = waypoints[len(base)]
+		}
+		if len(selection.trips) < maxRouteCount {
+			plateaus := router.startPlateauSearch(ctx, start, end, preferences, base[legIndex].cost)
+			base = selection.addLegVariations(base, legIndex, plateaus)
+			plateaus.release()
+		}
+	}
+	return selection.trips
+}
+
+// sortLegsByDuration returns the indexes of legs, longest leg first.
+func sortLegsByDuration(legs trip) []int {
+	indexes := make([]int, len(legs))
+	for index := range indexes {
+		indexes[index] = index
+	}
+	slices.SortStableFunc(indexes, func(first, second int) int {
+		return cmp.Compare(legs[second].cost.Duration(), legs[first].cost.Duration())
+	})
+	return indexes
+}
+
+// addLegVariations selects the distinct trips that differ from base in one leg. It returns the most
+// distinct of those that fell short, or base if there was none.
+func (selection *tripSelection) addLegVariations(base trip, legIndex int, plateaus *plateauSearch) trip {
+	nearest, nearestShare := base, 0.0
+	for _, stretch := range stretchBands {
+		if len(selection.trips) == maxRouteCount || len(selection.trips) > 1 && stretch > maxThirdRouteStretch {
+			break
+		}
+		plateaus.visitNextBand(base[legIndex].cost.scaleDuration(stretch), func(alternative leg) bool {
+			candidate := slices.Clone(base)
+			candidate[legIndex] = alternative
+			share := selection.getDistinctShare(candidate)
+			if share > nearestShare && selection.countRevisits(alternative) <= selection.countRevisits(base[legIndex]) {
+				if share >= minDistinctShare {
+					selection.add(candidate)
+				} else {
+					nearest, nearestShare = candidate, share
+				}
+			}
+			return len(selection.trips) < maxRouteCount
+		})
+	}
+	return nearest
+}
+
+func (selection *tripSelection) add(legs trip) {
+	selection.trips = append(selection.trips, legs)
+	selection.edgeSets = append(selection.edgeSets, newEdgeSet(legs.listEdges))
+}
+
+// getDistinctShare returns the share of candidate's length that is off the most similar selected trip.
+func (selection *tripSelection) getDistinctShare(candidate trip) float64 {
+	share := 1.0
+	for _, selected := range selection.edgeSets {
+		var distinctM, totalM float32
+		for edge := range candidate.listEdges {
+			lengthM := selection.router.graph.GetSegment(edge).LengthM
+			totalM += lengthM
+			if !selected.has(edge) {
+				distinctM += lengthM
+			}
+		}
+		share = min(share, float64(distinctM/totalM))
+	}
+	return share
+}
+
+// countRevisits counts the times that current returns to a junction it has passed.
+func (selection *tripSelection) countRevisits(current leg) int {
+	junctions := make([]roadgraph.JunctionID, len(current.Edges)-1)
+	for index := range junctions {
+		junctions[index] = selection.router.graph.GetEndJunction(current.Edges[index])
+	}
+	slices.Sort(junctions)
+	return len(junctions) - len(slices.Compact(junctions))
+}
+
+func (legs trip) listEdges(yield func(roadgraph.EdgeID) bool) {
+	for _, current := range legs {
+		for _, edge := range current.Edges {
+			if !yield(edge) {
+				return
+			}
+		}
+	}
+}

@@ -1,0 +1,54 @@
+package routing
+
+import (
+	"context"
+
+	"layby/internal/roadgraph"
+)
+
+// maxFeatureFreeStretch is the longest duration, relative to the best trip's, at which a trip is
+// offered for lacking highways or bridges.
+const maxFeatureFreeStretch = 2
+
+// addFeatureFreeTrips returns best, then a trip without highways if best has one, then a trip without
+// bridges, and if possible without highways too, unless one of the first two is such a trip already.
+func (router *Router) addFeatureFreeTrips(ctx context.Context, best trip, waypoints []Waypoint, preferences Preferences) []trip {
+	const highway, bridge = roadgraph.Highway, roadgraph.Bridge
+	hasFeature := func(legs trip, feature roadgraph.FeatureSet) bool {
+		return router.getExcludedFeatures(legs, preferences.withForbidden(feature)).HasAny(feature)
+	}
+	findTripWithout := func(features roadgraph.FeatureSet) (legs trip, isFound bool) {
+		if unavoidable := preferences.Avoided &^ preferences.Forbidden; unavoidable.HasAny(features) {
+			return nil, false
+		}
+		legs, err := router.findTrip(ctx, waypoints, preferences.withForbidden(features), best.getCost().scaleDuration(maxFeatureFreeStretch))
+		return legs, err == nil
+	}
+
+	trips := []trip{best}
+	highwayFree, hasHighwayFree := best, true
+	if hasFeature(best, highway) {
+		if highwayFree, hasHighwayFree = findTripWithout(highway); hasHighwayFree {
+			trips = append(trips, highwayFree)
+		}
+	}
+	if hasHighwayFree && !hasFeature(highwayFree, bridge) {
+		return trips
+	}
+
+	bridgeFree, isNew := best, false
+	if hasFeature(best, bridge) {
+		if bridgeFree, isNew = findTripWithout(bridge); !isNew {
+			return trips
+		}
+	}
+	if hasHighwayFree && hasFeature(bridgeFree, highway) {
+		if withoutBoth, isFound := findTripWithout(highway | bridge); isFound {
+			bridgeFree, isNew = withoutBoth, true
+		}
+	}
+	if isNew {
+		return append(trips, bridgeFree)
+	}
+	return trips
+}

@@ -1,0 +1,102 @@
+package routing
+
+import (
+	"cmp"
+	"context"
+	"slices"
+
+	"layby/internal/roadgraph"
+)
+
+// A shorter plateau, relative to the best path's duration, marks a pointless detour off a better road.
+const minPlateauShare = 0.08
+
+// plateau is a run of edges that lies in both the tree of best paths from the start and the tree of
+// best paths to the end. The path through it is the best one from the start as far as last, and the
+// best one from first to the end, so the longer the plateau, the more natural the path.
+type plateau struct {
+	first, last roadgraph.EdgeID
+	duration    roadgraph.Duration
+	pathCost    Cost
+}
+
+// plateauSearch finds alternatives to one leg, in bands of increasing cost.
+type plateauSearch struct {
+	forward *search
+	end     Waypoint
+	// searchedCost is the upper end of the last band.
+	searchedCost       Cost
+	minPlateauDuration roadgraph.Duration
+}
+
+// startPlateauSearch prepares a search for paths that cost bestCost or more. The caller must release it.
+func (router *Router) startPlateauSearch(ctx context.Context, start, end Waypoint, preferences Preferences, bestCost Cost) *plateauSearch {
+	forward := router.startSearch(ctx, Forward, start.toSources(), router.getOpenZones(start[0], end[0]), preferences)
+	forward.setHeuristic(router.selectLandmarks(start[0].Edge, end, preferences))
+	return &plateauSearch{forward, end, bestCost - 1, roadgraph.Duration(minPlateauShare * float64(bestCost.Duration()))}
+}
+
+func (p *plateauSearch) release() {
+	p.forward.release()
+}
+
+// visitNextBand calls visitLeg with each alternative that costs at most limit and is in no earlier
+// band, most natural first, until visitLeg returns false.
+func (p *plateauSearch) visitNextBand(limit Cost, visitLeg func(leg) bool) {
+	forward := p.forward
+	forward.settleUpTo(limit)
+	// With the forward costs as its heuristic, the backward search settles only edges on a path within limit.
+	backward := forward.router.startSearch(forward.ctx, Backward, p.end.toSources(), forward.openZones, forward.model.preferences)
+	defer backward.release()
+	backward.setHeuristic(heuristic{oppositeLabels: forward.labels})
+	backward.settleUpTo(limit)
+
+	plateaus := p.findPlateaus(backward)
+	p.searchedCost = limit
+	slices.SortFunc(plateaus, func(first, second plateau) int {
+		return cmp.Compare(first.pathCost-Cost(first.duration), second.pathCost-Cost(second.duration))
+	})
+	for _, current := range plateaus {
+		if !visitLeg(p.buildLeg(backward, current)) {
+			return
+		}
+	}
+}
+
+func (p *plateauSearch) findPlateaus(backward *search) []plateau {
+	forwardLabels, backwardLabels := p.forward.labels, backward.labels
+	isInBothTrees := func(from, to roadgraph.EdgeID) bool {
+		return forwardLabels[to].parent == from && !forwardLabels[to].isRoot &&
+			backwardLabels[from].parent == to && !backwardLabels[from].isRoot && backwardLabels[from].isSettled
+	}
+	var plateaus []plateau
+	for _, first := range backward.reachedEdges {
+		pathCost := forwardLabels[first].cost + backwardLabels[first].cost
+		if !backwardLabels[first].isSettled || pathCost <= p.searchedCost || isInBothTrees(forwardLabels[first].parent, first) {
+			continue
+		}
+		last := first
+		for isInBothTrees(last, backwardLabels[last].parent) {
+			last = backwardLabels[last].parent
+		}
+		duration := (forwardLabels[last].cost - forwardLabels[first].cost).Duration() + backward.router.graph.Edges[last].Duration
+		if duration >= p.minPlateauDuration {
+			plateaus = append(plateaus, plateau{first, last, duration, pathCost})
+		}
+	}
+	return plateaus
+}
+
+func (p *plateauSearch) buildLeg(backward *search, through plateau) leg {
+	head := p.forward.traceEdges(through.first)
+	edges := append(head, backward.traceEdges(through.first)[1:]...)
+	alternative := leg{
+		Path: Path{edges, p.forward.getSourceFraction(edges[0]), backward.getSourceFraction(edges[len(edges)-1])},
+		cost: through.pathCost,
+	}
+	if p.forward.model.excluded == 0 {
+		alternative.plateauStart = len(head) - 1
+		alternative.plateauEnd = len(head) + slices.Index(edges[len(head)-1:], through.last)
+	}
+	return alternative
+}

@@ -1,0 +1,74 @@
+package routing
+
+import (
+	"context"
+	"slices"
+
+	"github.com/paulmach/orb"
+
+	"layby/internal/roadgraph"
+)
+
+// Route describes a drive for the person who will make it.
+type Route struct {
+	DurationS, DistanceM float64
+	Geometry             orb.LineString
+	// MainRoadName is empty when no road of the route has a name.
+	MainRoadName string
+	// MaxSpeedLimitKph is the highest mapped limit, or 0 when none is mapped.
+	MaxSpeedLimitKph int
+	// OverMaxSpeedLengthM is the length on roads faster than Preferences.MaxSpeedKph.
+	OverMaxSpeedLengthM float64
+	// Flags is a subset of Highway, Bridge, Tunnel, Toll and Ferry.
+	Flags roadgraph.FeatureSet
+	// Unavoidable holds the features of Preferences.Avoided that the route contains.
+	Unavoidable roadgraph.FeatureSet
+	// Features and ViaPoints are in driving order.
+	Features  []Feature
+	ViaPoints []ViaPoint
+}
+
+// BuildRoute describes path, which may be a loop. The route lists TrafficSignals among its features
+// only if extraFeatures has it. The only error is the context's.
+func (router *Router) BuildRoute(ctx context.Context, path Path, extraFeatures roadgraph.FeatureSet) (Route, error) {
+	route := router.describeTrip(ctx, trip{{Path: path}}, Preferences{}, extraFeatures)
+	return route, ctx.Err()
+}
+
+func (router *Router) describeTrip(ctx context.Context, legs trip, preferences Preferences, extraFeatures roadgraph.FeatureSet) Route {
+	steps := router.getSteps(legs)
+	last := steps[len(steps)-1]
+	route := Route{
+		DurationS:    last.offsetS + last.durationS,
+		DistanceM:    last.offsetM + last.lengthM,
+		Geometry:     router.getGeometry(steps),
+		MainRoadName: getLongestName(steps, func(road *roadgraph.Road) string { return road.Name }),
+		Features:     router.findFeatures(legs, steps, avoidableFeatures|extraFeatures),
+		ViaPoints:    router.findViaPoints(ctx, legs, steps),
+	}
+	model := newCostModel(router.graph, preferences)
+	for _, current := range steps {
+		excluded := model.getExcludedOnStep(current)
+		route.Unavoidable |= excluded & preferences.Avoided
+		if excluded.HasAny(overMaxSpeed) {
+			route.OverMaxSpeedLengthM += current.lengthM
+		}
+		if current.isDriven() {
+			route.Flags |= current.road.Features & flagFeatures
+			route.MaxSpeedLimitKph = max(route.MaxSpeedLimitKph, int(router.graph.Edges[current.edge].SpeedLimitKph))
+		}
+	}
+	return route
+}
+
+func (router *Router) getGeometry(steps []step) orb.LineString {
+	pointCount := 0
+	for _, current := range steps {
+		pointCount += len(router.graph.GetGeometry(router.graph.Edges[current.edge].Segment))
+	}
+	line := make(orb.LineString, 0, pointCount)
+	for _, current := range steps {
+		line = router.graph.AppendGeometry(line, current.edge, current.startFraction, current.endFraction)
+	}
+	return slices.Compact(line)
+}

@@ -1,0 +1,144 @@
+package routing
+
+import (
+	"context"
+	"slices"
+
+	"layby/internal/roadgraph"
+)
+
+const edgesPerContextCheck = 1024
+
+// label is the best known path between a search's sources and the start of one edge.
+type label struct {
+	cost Cost
+	// parent is the adjacent edge on the way to the sources. When isRoot, it is the source's own edge.
+	parent    roadgraph.EdgeID
+	isRoot    bool
+	isSettled bool
+}
+
+// source is a position where a search starts, with the cost already spent to get there.
+type source struct {
+	Position
+	cost Cost
+}
+
+// search is a resumable A* search over edges. Its heuristic never overestimates but, being rounded,
+// is not always consistent, so an edge is settled again if its cost improves.
+type search struct {
+	ctx       context.Context
+	router    *Router
+	direction Direction
+	model     costModel
+	sources   []source
+	openZones openZones
+	heuristic heuristic
+	queue     priorityQueue
+	// labels is indexed by EdgeID. reachedEdges lists those whose cost is not infiniteCost.
+	labels       []label
+	reachedEdges []roadgraph.EdgeID
+	settledCount int
+}
+
+func newSearch(router *Router) *search {
+	return &search{router: router, labels: slices.Repeat([]label{{cost: infiniteCost}}, len(router.graph.Edges))}
+}
+
+// startSearch returns a search with no heuristic and nothing settled. The caller must release it.
+func (router *Router) startSearch(ctx context.Context, direction Direction, sources []source, zones openZones, preferences Preferences) *search {
+	s := router.searchPool.Get().(*search)
+	s.ctx, s.direction, s.sources, s.openZones = ctx, direction, sources, zones
+	s.model = newCostModel(router.graph, preferences)
+	for _, from := range sources {
+		s.addSource(from)
+	}
+	return s
+}
+
+func (s *search) addSource(from source) {
+	if s.direction == Backward {
+		cost := from.cost + s.model.getCost(from.Edge, from.Fraction, roadgraph.Turn{})
+		s.improveLabel(from.Edge, label{cost: cost, parent: from.Edge, isRoot: true})
+		return
+	}
+	// The source's own edge gets no label, so that a path can return to it from behind.
+	graph := s.router.graph
+	for _, turn := range graph.GetTurns(from.Edge) {
+		if !graph.Edges[turn.To].IsAccessOnly || s.openZones.hasEdge(graph, turn.To) {
+			cost := from.cost + s.model.getCost(from.Edge, 1-from.Fraction, turn)
+			s.improveLabel(turn.To, label{cost: cost, parent: from.Edge, isRoot: true})
+		}
+	}
+}
+
+func (s *search) release() {
+	for _, edge := range s.reachedEdges {
+		s.labels[edge] = label{cost: infiniteCost}
+	}
+	*s = search{router: s.router, labels: s.labels, reachedEdges: s.reachedEdges[:0], queue: s.queue[:0]}
+	s.router.searchPool.Put(s)
+}
+
+// setHeuristic redirects the search and keeps the labels that it has found.
+func (s *search) setHeuristic(next heuristic) {
+	s.heuristic = next
+	entries := s.queue
+	s.queue = s.queue[:0]
+	for _, entry := range entries {
+		s.queue.push(queueEntry{s.labels[entry.edge].cost + next.estimateCost(entry.edge), entry.edge})
+	}
+}
+
+// settleUpTo makes exact the label of every edge on a path to the target that costs at most limit.
+func (s *search) settleUpTo(limit Cost) {
+	for edge, isFound := s.settleNext(limit); isFound; edge, isFound = s.settleNext(limit) {
+		s.relaxArcs(edge)
+	}
+}
+
+// settleNext takes the most promising edge off the queue, unless its key exceeds limit or the context is done.
+func (s *search) settleNext(limit Cost) (edge roadgraph.EdgeID, isFound bool) {
+	if s.settledCount%edgesPerContextCheck == 0 && s.ctx.Err() != nil {
+		return 0, false
+	}
+	for len(s.queue) > 0 && s.queue[0].key <= limit {
+		if edge := s.queue.pop().edge; !s.labels[edge].isSettled {
+			s.labels[edge].isSettled = true
+			s.settledCount++
+			return edge, true
+		}
+	}
+	return 0, false
+}
+
+func (s *search) relaxArcs(edge roadgraph.EdgeID) {
+	edgeCost := s.labels[edge].cost
+	for _, next := range s.router.arcs[s.direction].getArcs(edge) {
+		cost := edgeCost + Cost(next.duration)
+		if cost >= s.labels[next.neighbor].cost || next.isNeighborAccessOnly && !s.openZones.hasEdge(s.router.graph, next.neighbor) {
+			continue
+		}
+		if !s.model.isDurationOnly(next) {
+			drivenEdge := edge
+			if s.direction == Backward {
+				drivenEdge = next.neighbor
+			}
+			cost += s.model.getSurcharge(drivenEdge, 1, next.features)
+		}
+		s.improveLabel(next.neighbor, label{cost: cost, parent: edge})
+	}
+}
+
+// improveLabel stores candidate and queues edge, if candidate costs less than the edge's label.
+func (s *search) improveLabel(edge roadgraph.EdgeID, candidate label) {
+	current := &s.labels[edge]
+	if candidate.cost >= current.cost {
+		return
+	}
+	if current.cost == infiniteCost {
+		s.reachedEdges = append(s.reachedEdges, edge)
+	}
+	*current = candidate
+	s.queue.push(queueEntry{candidate.cost + s.heuristic.estimateCost(edge), edge})
+}
