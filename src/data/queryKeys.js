@@ -3,5 +3,6 @@ export const queryKeys = {
   placeSearch: request => ['placeSearch', request],
   routeSearch: request => ['routeSearch', request],
   practiceRoutes: request => ['practiceRoutes', request],
-  account: accountId => ['account', accountId],
+  account: authSessionId => ['account', authSessionId],
+  notificationPermission: ['notificationPermission'],
 };

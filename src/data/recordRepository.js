@@ -1,7 +1,5 @@
+import { queryByIds } from './queryByIds';
 import { getRecordKey, RECORD_TYPES } from './recordTypes';
-
-// SQLite 3.9 accepts at most 999 parameters in a statement.
-const MAX_IDS_PER_QUERY = 500;
 
 /** @returns {import('./recordTypes').StoredRecord} */
 export function parseRecordRow(row) {
@@ -14,6 +12,10 @@ export function parseRecordRow(row) {
     stream: row.stream,
     syncStatus: row.sync_status,
   };
+}
+
+function indexRecordRows(rows) {
+  return new Map(rows.map(row => [getRecordKey(row), parseRecordRow(row)]));
 }
 
 /** Reads the live records of each known type as flat entities, without their versions. */
@@ -34,14 +36,15 @@ export async function readEntities(database) {
  *   The stored records and tombstones, by getRecordKey.
  */
 export async function readRecords(database, references) {
-  const recordsByKey = new Map();
-  for (let offset = 0; offset < references.length; offset += MAX_IDS_PER_QUERY) {
-    const ids = references.slice(offset, offset + MAX_IDS_PER_QUERY).map(({ id }) => id);
-    const placeholders = ids.map(() => '?').join();
-    const rows = await database.query(`SELECT * FROM records WHERE id IN (${placeholders})`, ids);
-    rows.forEach(row => recordsByKey.set(getRecordKey(row), parseRecordRow(row)));
-  }
-  return recordsByKey;
+  return indexRecordRows(await queryByIds(database, 'records', references));
+}
+
+export async function readAllRecords(database) {
+  return indexRecordRows(await database.query('SELECT * FROM records ORDER BY type, id'));
+}
+
+export function buildStreamRemoval(stream) {
+  return ['DELETE FROM records WHERE stream = ?', [stream]];
 }
 
 /** @param {import('./recordTypes').StoredRecord} record */

@@ -1,3 +1,4 @@
+import polyline from '@mapbox/polyline';
 import {
   array,
   boolean,
@@ -13,6 +14,10 @@ import {
   type,
 } from 'superstruct';
 
+import { MAX_GOAL_COUNT } from '../domain/goals';
+import { SITUATIONS } from '../domain/situations';
+import { countCodePoints, MAX_TEXT_LENGTHS } from '../domain/text';
+
 // type() accepts unknown fields, which a newer release may have written.
 // The progress schemas match those of server/openapi.yaml.
 
@@ -24,25 +29,23 @@ const DATE_TIME = refine(
   value => !Number.isNaN(Date.parse(value)),
 );
 const TIME_OF_DAY = pattern(string(), /^([01]\d|2[0-3]):[0-5]\d$/);
-const SITUATION = enums([
-  'highways',
-  'bridges',
-  'merging',
-  'night',
-  'rain',
-  'busyIntersections',
-  'parking',
-  'passengers',
-  'afterIncident',
-]);
+const SITUATION = enums(SITUATIONS);
 const LEVEL = size(integer(), 1, 10);
 const COMFORT = size(integer(), 1, 5);
 const COORDINATE_FIELDS = { lat: size(number(), -90, 90), lng: size(number(), -180, 180) };
 const PLACE = type({ ...COORDINATE_FIELDS, label: string() });
+const ROUTE_FEATURE = type({
+  ...COORDINATE_FIELDS,
+  type: string(),
+  offsetS: number(),
+  offsetM: number(),
+  lengthM: number(),
+  durationS: number(),
+});
 
 function defineText(minCodePoints, maxCodePoints) {
   return refine(string(), 'length', value => {
-    const codePointCount = [...value].length;
+    const codePointCount = countCodePoints(value);
     return codePointCount >= minCodePoints && codePointCount <= maxCodePoints;
   });
 }
@@ -51,8 +54,8 @@ const allowNullish = schema => optional(nullable(schema));
 
 export const DATA_SCHEMA_BY_TYPE = {
   profile: type({
-    situations: optional(size(array(SITUATION), 0, 9)),
-    goals: optional(size(array(defineText(1, 80)), 0, 3)),
+    situations: optional(size(array(SITUATION), 0, SITUATIONS.length)),
+    goals: optional(size(array(defineText(1, MAX_TEXT_LENGTHS.goal)), 0, MAX_GOAL_COUNT)),
     createdAt: optional(DATE_TIME),
     activeStepId: allowNullish(UUID),
     remindersOn: optional(boolean()),
@@ -63,7 +66,7 @@ export const DATA_SCHEMA_BY_TYPE = {
     hapticsOn: optional(boolean()),
   }),
   step: type({
-    title: defineText(1, 60),
+    title: defineText(1, MAX_TEXT_LENGTHS.stepTitle),
     situation: SITUATION,
     level: LEVEL,
     order: integer(),
@@ -73,7 +76,7 @@ export const DATA_SCHEMA_BY_TYPE = {
   }),
   driveSession: type({
     stepId: UUID,
-    stepTitle: defineText(1, 60),
+    stepTitle: defineText(1, MAX_TEXT_LENGTHS.stepTitle),
     situation: SITUATION,
     level: LEVEL,
     startedAt: DATE_TIME,
@@ -81,7 +84,7 @@ export const DATA_SCHEMA_BY_TYPE = {
     parkedConfirmedAt: allowNullish(DATE_TIME),
     expectedComfort: allowNullish(COMFORT),
     comfort: allowNullish(COMFORT),
-    note: optional(defineText(0, 280)),
+    note: optional(defineText(0, MAX_TEXT_LENGTHS.reflectionNote)),
     outcome: allowNullish(enums(['repeat', 'complete'])),
     reflectedAt: allowNullish(DATE_TIME),
   }),
@@ -91,19 +94,31 @@ export const DATA_SCHEMA_BY_TYPE = {
     secondsDone: size(integer(), 0, 120),
   }),
   route: type({
-    name: string(),
+    name: defineText(1, MAX_TEXT_LENGTHS.routeName),
     origin: PLACE,
     destination: PLACE,
     stops: size(array(PLACE), 0, 8),
     flags: array(string()),
-    polyline: string(),
+    polyline: refine(string(), 'line', value => polyline.decode(value).length >= 2),
     durationS: number(),
     distanceM: number(),
-    features: array(type({ ...COORDINATE_FIELDS, type: string(), offsetM: number() })),
+    mainRoadName: string(),
+    features: array(ROUTE_FEATURE),
+    unavoidableFeatures: array(string()),
+    avoidance: type({ avoidedFeatures: array(string()) }),
+    isLoop: boolean(),
     viaPoints: array(type({ ...COORDINATE_FIELDS, offsetM: number() })),
     stepId: allowNullish(UUID),
     createdAt: DATE_TIME,
   }),
-  mapNote: type({ ...COORDINATE_FIELDS, routeId: UUID, text: defineText(0, 140) }),
-  contact: type({ name: defineText(1, 50), phone: pattern(string(), /^\+[1-9]\d{1,14}$/) }),
+  mapNote: type({
+    ...COORDINATE_FIELDS,
+    routeId: UUID,
+    offsetM: number(),
+    text: defineText(1, MAX_TEXT_LENGTHS.mapNote),
+  }),
+  contact: type({
+    name: defineText(1, MAX_TEXT_LENGTHS.contactName),
+    phone: pattern(string(), /^\+[1-9]\d{1,14}$/),
+  }),
 };

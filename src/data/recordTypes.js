@@ -25,3 +25,8 @@ export const RECORD_TYPES = Object.keys(STREAM_BY_TYPE);
 export function getRecordKey({ type, id }) {
   return `${type}/${id}`;
 }
+
+/** @returns {SyncRecord} The record without its local bookkeeping. */
+export function toSyncRecord({ type, id, deleted, data, versions }) {
+  return { type, id, deleted, data, versions };
+}

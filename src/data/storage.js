@@ -1,11 +1,12 @@
 import { Mutex } from 'async-mutex';
 
 import { buildValueWrites } from './keyValueRepository';
-import { buildRecordWrite } from './recordRepository';
+import { buildRecordWrite, buildStreamRemoval } from './recordRepository';
 
 /**
  * @typedef {object} ChangeSet
  * @property {import('./recordTypes').StoredRecord[]} [records]
+ * @property {import('./recordTypes').Stream[]} [removedStreams] Emptied without tombstones.
  * @property {object} [deviceState] A patch.
  * @property {object} [accountState] A patch.
  * @property {Array<[string, unknown[]?]>} [statements]
@@ -29,16 +30,18 @@ export function createStorage(database, onCommit) {
    */
   function runTransaction(prepareChanges) {
     return mutex.runExclusive(async () => {
-      const { statements = [], records = [], deviceState, accountState } = await prepareChanges();
+      const { statements = [], ...changes } = await prepareChanges();
+      const { removedStreams = [], records = [], deviceState, accountState } = changes;
       const batch = [
         ...statements,
+        ...removedStreams.map(buildStreamRemoval),
         ...records.map(buildRecordWrite),
         ...buildValueWrites('device_state', deviceState),
         ...buildValueWrites('account_state', accountState),
       ];
       if (batch.length > 0) {
         await database.executeBatch(batch);
-        onCommit({ records, deviceState, accountState });
+        onCommit({ removedStreams, records, deviceState, accountState });
       }
     });
   }

@@ -1,4 +1,5 @@
 import { configureStore } from '@reduxjs/toolkit';
+import { Mutex } from 'async-mutex';
 
 import { createApiClient } from '../data/api/client';
 import { readValues } from '../data/keyValueRepository';
@@ -18,7 +19,12 @@ export async function createAppStore(services) {
   await migrateDatabase(database);
 
   const storage = createStorage(database, changes => store.dispatch(storageCommitted(changes)));
-  const extraArgument = { services, storage, api: createApiClient(services) };
+  const extraArgument = {
+    services,
+    storage,
+    api: createApiClient(services),
+    syncMutex: new Mutex(),
+  };
   const store = configureStore({
     reducer: reducers,
     // Both development checks traverse the whole history on every action.

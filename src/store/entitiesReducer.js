@@ -1,4 +1,4 @@
-import { RECORD_TYPES } from '../data/recordTypes';
+import { RECORD_TYPES, STREAM_BY_TYPE } from '../data/recordTypes';
 import { COMPARATOR_BY_TYPE, mergeSortedLists } from './entityOrder';
 import { storageCommitted, storageLoaded } from './storageActions';
 
@@ -29,6 +29,9 @@ export function entitiesReducer(state = mapTypes(() => []), action) {
   }
   if (storageCommitted.match(action)) {
     return mapTypes(type => {
+      if (action.payload.removedStreams.includes(STREAM_BY_TYPE[type])) {
+        return [];
+      }
       const records = action.payload.records.filter(record => record.type === type);
       return applyRecords(state[type], records, COMPARATOR_BY_TYPE[type]);
     });

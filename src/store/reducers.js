@@ -1,10 +1,12 @@
 import { driveSlice } from './driveSlice';
 import { entitiesReducer } from './entitiesReducer';
 import { createKeyValueReducer } from './keyValueReducer';
+import { syncReducer } from './syncSlice';
 
 export const reducers = {
   entities: entitiesReducer,
   deviceState: createKeyValueReducer('deviceState'),
   accountState: createKeyValueReducer('accountState'),
   drive: driveSlice.reducer,
+  sync: syncReducer,
 };

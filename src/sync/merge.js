@@ -1,3 +1,5 @@
+import isEqual from 'fast-deep-equal';
+
 /** @typedef {import('../data/recordTypes').SyncRecord} SyncRecord */
 
 export function createTombstone({ type, id }) {
@@ -25,4 +27,8 @@ export function mergeRecords(local, remote) {
     }
   }
   return { type: remote.type, id: remote.id, deleted: false, data, versions };
+}
+
+export function hasSameVersions(left, right) {
+  return left.deleted === right.deleted && isEqual(left.versions, right.versions);
 }
