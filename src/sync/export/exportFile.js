@@ -1,0 +1,102 @@
+import { findInvalidField } from '../../data/recordValidation';
+
+const FORMAT = 'layby-export';
+const FORMAT_VERSION = 1;
+const DERIVED_STEP_FIELDS = ['status', 'attempts', 'completedAt'];
+
+const MAX_EXPORT_SIZE_MB = 64;
+
+export class ExportFileError extends Error {
+  /**
+   * @param {'too_large' | 'unreadable' | 'wrong_encoding' | 'not_json' | 'wrong_format'
+   *   | 'newer_format' | 'invalid_record' | 'wrong_key'} code
+   */
+  constructor(code, details = {}) {
+    super(`Cannot restore the file: ${code} ${JSON.stringify(details)}`);
+    this.code = code;
+    this.details = details;
+  }
+}
+
+function addDerivedFields(record, derivedStep) {
+  const derivedFields = DERIVED_STEP_FIELDS.map(field => [field, derivedStep[field]]);
+  return { ...record, data: { ...record.data, ...Object.fromEntries(derivedFields) } };
+}
+
+function removeDerivedFields(record) {
+  if (record?.type !== 'step' || !record.data) {
+    return record;
+  }
+  const fields = Object.entries(record.data).filter(([key]) => !DERIVED_STEP_FIELDS.includes(key));
+  return { ...record, data: Object.fromEntries(fields) };
+}
+
+/**
+ * @param {object} content
+ * @param {import('../../data/recordTypes').SyncRecord[]} content.records
+ * @param {Array<{id: string}>} content.ladder The steps with their derived fields.
+ */
+export function buildExport({ records, ladder, account, exportedAt }) {
+  const stepsById = new Map(ladder.map(step => [step.id, step]));
+  return {
+    format: FORMAT,
+    formatVersion: FORMAT_VERSION,
+    exportedAt,
+    account,
+    records: records.map(record =>
+      stepsById.has(record.id) ? addDerivedFields(record, stepsById.get(record.id)) : record,
+    ),
+  };
+}
+
+/** U+FFFD is escaped, so that a literal one shows that the file was saved in another encoding. */
+export function serializeExport(content) {
+  return JSON.stringify(content, null, 2).replaceAll('\ufffd', '\\ufffd');
+}
+
+export function assertExportSize(sizeBytes) {
+  if (sizeBytes > MAX_EXPORT_SIZE_MB * 1024 * 1024) {
+    throw new ExportFileError('too_large', { maxSizeMb: MAX_EXPORT_SIZE_MB });
+  }
+}
+
+function parseJson(text) {
+  try {
+    // trim also removes a byte-order mark.
+    return JSON.parse(text.trim());
+  } catch {
+    // UTF-16 that is read as UTF-8 has a NUL after each ASCII character.
+    const isUtf16 = text.includes([...FORMAT].join('\0'));
+    throw new ExportFileError(isUtf16 ? 'wrong_encoding' : 'not_json');
+  }
+}
+
+/** Validates a phone or cloud export in full. Throws an ExportFileError. */
+export function parseExport(text) {
+  assertExportSize(text.length);
+  const content = parseJson(text);
+  if (content?.format === FORMAT && content.formatVersion > FORMAT_VERSION) {
+    throw new ExportFileError('newer_format');
+  }
+  const { format, formatVersion, account, records, encryptedRecords = [] } = content ?? {};
+  const hasRecordLists = Array.isArray(records) && Array.isArray(encryptedRecords);
+  if (format !== FORMAT || formatVersion !== FORMAT_VERSION || !hasRecordLists) {
+    throw new ExportFileError('wrong_format');
+  }
+  if (text.includes('\ufffd')) {
+    throw new ExportFileError('wrong_encoding');
+  }
+
+  const plainRecords = records.map(removeDerivedFields);
+  plainRecords.forEach((record, index) => {
+    const field = findInvalidField(record);
+    if (field) {
+      throw new ExportFileError('invalid_record', { recordNumber: index + 1, field });
+    }
+  });
+  return {
+    accountId: account?.accountId,
+    records: plainRecords.filter(record => !record.deleted),
+    encryptedRecords,
+  };
+}
