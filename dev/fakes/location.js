@@ -4,6 +4,9 @@ const SAMPLE_INTERVAL_MS = 1000;
 const SAMPLE_ACCURACY_M = 5;
 const KPH_PER_MPS = 3.6;
 
+/** The speeds that the preview's panel and the phone's Dev Menu offer, by caption. */
+export const SPEED_PRESETS_KPH = { Parked: 0, '5 km/h': 5, '50 km/h': 50, 'No signal': null };
+
 export function createFakeLocation() {
   const permission = createFakePermission('granted');
   const watchers = new Set();

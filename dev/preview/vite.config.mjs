@@ -44,6 +44,7 @@ export default defineConfig(({ mode }) => ({
   server: {
     host: '127.0.0.1',
     port: Number(PREVIEW_PORT),
+    strictPort: true,
     proxy: {
       '/api/': { target: API_URL, ws: true, rewrite: path => path.replace('/api', '') },
     },

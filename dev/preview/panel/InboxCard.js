@@ -5,20 +5,10 @@ import { ListCard } from './Card';
 
 const POLL_INTERVAL_MS = 2000;
 
-/** Shows the mail of the address that last requested a sign-in code. */
-export function InboxCard({ network }) {
-  function fetchMail() {
-    const request = network.requests.findLast(({ path }) => path.endsWith('/auth/request-code'));
-    if (!request) {
-      return [];
-    }
-    const to = request.body.email.trim().toLowerCase();
-    return fetchJson(`/dev/mail?${new URLSearchParams({ to })}`);
-  }
-
+export function InboxCard() {
   const { data: messages = [] } = useQuery({
     queryKey: ['mail'],
-    queryFn: fetchMail,
+    queryFn: () => fetchJson('/dev/mail'),
     refetchInterval: POLL_INTERVAL_MS,
   });
 

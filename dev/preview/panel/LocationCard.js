@@ -1,8 +1,8 @@
 import Gauge from 'lucide-react-native/icons/gauge';
+import { SPEED_PRESETS_KPH } from '../../fakes/location';
 import { Card } from './Card';
 import { SegmentedControl } from './SegmentedControl';
 
-const SPEEDS_KPH = { Parked: 0, '5 km/h': 5, '50 km/h': 50, 'No signal': null };
 const PERMISSION_STATUSES = {
   Granted: 'granted',
   Ask: 'denied',
@@ -14,7 +14,7 @@ const PERMISSION_STATUSES = {
 export function LocationCard({ location }) {
   return (
     <Card icon={Gauge} title="Location">
-      <SegmentedControl label="Speed" options={SPEEDS_KPH} onChange={location.setSpeedKph} />
+      <SegmentedControl label="Speed" options={SPEED_PRESETS_KPH} onChange={location.setSpeedKph} />
       <SegmentedControl
         label="Permission"
         options={PERMISSION_STATUSES}

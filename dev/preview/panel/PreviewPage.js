@@ -45,7 +45,7 @@ export function PreviewPage() {
             />
             <DataCard device={device} />
             <AddressesCard />
-            <InboxCard network={device.services.network} />
+            <InboxCard />
             <ActivityCards services={device.services} />
           </div>
         ) : null}
