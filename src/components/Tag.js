@@ -3,14 +3,14 @@ import { createStylesHook, useTheme } from '../theme';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 
-/** A short, static label. `tone` names one of the theme's tones. */
-export function Tag({ label, icon, tone = 'neutral' }) {
+/** A short, static label. `tone` names one of the theme's tones; `iconTint` is a colour value. */
+export function Tag({ label, icon, iconTint, tone = 'neutral' }) {
   const styles = useStyles();
   const { foreground, background } = useTheme().tones[tone];
 
   return (
     <View style={[styles.tag, { backgroundColor: background }]}>
-      {icon ? <Icon icon={icon} size={14} tint={foreground} /> : null}
+      {icon ? <Icon icon={icon} size={14} tint={iconTint ?? foreground} /> : null}
       <AppText variant="tag" style={[styles.label, { color: foreground }]}>
         {label}
       </AppText>
