@@ -1,6 +1,7 @@
 import { driveSlice } from './driveSlice';
 import { entitiesReducer } from './entitiesReducer';
 import { createKeyValueReducer } from './keyValueReducer';
+import { plannerReducer } from './planner';
 import { syncReducer } from './syncSlice';
 
 export const reducers = {
@@ -8,5 +9,6 @@ export const reducers = {
   deviceState: createKeyValueReducer('deviceState'),
   accountState: createKeyValueReducer('accountState'),
   drive: driveSlice.reducer,
+  planner: plannerReducer,
   sync: syncReducer,
 };

@@ -1,0 +1,25 @@
+import { useSelector } from 'react-redux';
+import { getPracticeSituation } from '../domain/routeFeatures';
+import { selectStepById } from '../store/selectors';
+import { LoopSearch } from './PracticeRoutes/LoopSearch';
+import { DeletedRecordScreen } from './Routes/DeletedRecordScreen';
+
+/** Finds loops for the step `stepId`, or through `targetFeature` of a previewed route. */
+export function PracticeRoutesScreen({ route: { params } }) {
+  const { stepId, targetFeature } = params;
+  const step = useSelector(state => selectStepById(state, stepId));
+
+  if (targetFeature) {
+    return (
+      <LoopSearch
+        situation={getPracticeSituation(targetFeature.type)}
+        targetFeature={targetFeature}
+      />
+    );
+  }
+  return step ? (
+    <LoopSearch situation={step.situation} step={step} />
+  ) : (
+    <DeletedRecordScreen recordType="step" />
+  );
+}

@@ -1,0 +1,19 @@
+import { useSelector } from 'react-redux';
+import { selectRouteById, selectStepById } from '../store/selectors';
+import { RoutePreview } from './RoutePreview/RoutePreview';
+import { DeletedRecordScreen } from './Routes/DeletedRecordScreen';
+
+/**
+ * Previews the saved route `routeId`, or the search result `route`.
+ * With `stepId`, it was opened from that step's practice routes.
+ */
+export function RoutePreviewScreen({ route: { params } }) {
+  const route = useSelector(state => params.route ?? selectRouteById(state, params.routeId));
+  const step = useSelector(state => selectStepById(state, params.stepId));
+
+  return route ? (
+    <RoutePreview route={route} step={step} />
+  ) : (
+    <DeletedRecordScreen recordType="route" />
+  );
+}
