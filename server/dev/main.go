@@ -54,9 +54,14 @@ func runServer(ctx context.Context, settings config.Server, mailInbox *inbox.Inb
 	if err != nil {
 		return err
 	}
+	mapHandler, err := loadMap(ctx, server.Maps, settings.DataDir)
+	if err != nil {
+		return err
+	}
 	mux := http.NewServeMux()
 	mux.Handle("/", server.Handler)
 	mux.Handle("GET /dev/mail", mailInbox)
+	mux.Handle("GET /dev/map", mapHandler)
 	server.Handler = mux
 
 	fmt.Printf("Layby API ready at http://%s\n", listener.Addr())

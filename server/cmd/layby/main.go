@@ -14,14 +14,16 @@ const usage = `Usage: layby COMMAND
 Commands:
   serve        Serve the API and run the background jobs
   migrate      Apply the pending database migrations
+  import-map   Replace the map with an OpenStreetMap extract; see docs/maps.md
 
 Settings are environment variables; see docs/deployment.md.
 `
 
 func main() {
 	commands := map[string]func(ctx context.Context, args []string) error{
-		"serve":   runServe,
-		"migrate": runMigrate,
+		"serve":      runServe,
+		"migrate":    runMigrate,
+		"import-map": runImportMap,
 	}
 	if len(os.Args) < 2 || commands[os.Args[1]] == nil {
 		fmt.Fprint(os.Stderr, usage)

@@ -12,6 +12,7 @@ import (
 	"layby/internal/config"
 	"layby/internal/database"
 	"layby/internal/httpapi"
+	"layby/internal/mapstore"
 )
 
 // Options are what an entry point hands in.
@@ -27,6 +28,7 @@ type Options struct {
 type App struct {
 	// Handler may be wrapped before Serve is called.
 	Handler http.Handler
+	Maps    *mapstore.Store
 	// workers run beside the HTTP server until their context is cancelled.
 	workers []func(context.Context) error
 }
@@ -37,7 +39,8 @@ func New(ctx context.Context, options Options) (*App, error) {
 		return nil, err
 	}
 	app := &App{}
-	handler := &httpapi.Handler{DB: options.DB}
+	handler := &httpapi.Handler{}
+	app.wireMaps(ctx, options, handler)
 	if err := app.wireAccounts(ctx, options, handler); err != nil {
 		return nil, err
 	}

@@ -2,10 +2,10 @@
 package httpapi
 
 import (
-	"gorm.io/gorm"
-
 	"layby/internal/account"
 	"layby/internal/auth"
+	"layby/internal/geocoding"
+	"layby/internal/mapstore"
 	"layby/internal/syncevents"
 	"layby/internal/syncstore"
 )
@@ -13,7 +13,8 @@ import (
 // Handler implements api.StrictServerInterface. Its methods return failures as errors, and
 // writeError maps them to responses.
 type Handler struct {
-	DB       *gorm.DB
+	Maps     *mapstore.Store
+	Places   *geocoding.Searcher
 	Auth     *auth.Service
 	Accounts *account.Service
 	Records  *syncstore.Store

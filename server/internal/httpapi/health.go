@@ -13,7 +13,7 @@ func (h *Handler) GetHealth(context.Context, api.GetHealthRequestObject) (api.Ge
 }
 
 func (h *Handler) GetReadiness(ctx context.Context, _ api.GetReadinessRequestObject) (api.GetReadinessResponseObject, error) {
-	if err := h.DB.WithContext(ctx).Exec("SELECT 1").Error; err != nil {
+	if err := h.Maps.CheckReady(ctx); err != nil {
 		return nil, err
 	}
 	return api.GetReadiness200JSONResponse{StatusJSONResponse: statusOK}, nil
