@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { AppText } from '../components/AppText';
 import { Button } from '../components/Button';
 import { EmptyState } from '../components/EmptyState';
@@ -15,6 +16,7 @@ export function FailureScreen({ cause, onRetry }) {
 
   return (
     <Screen
+      contentStyle={styles.centered}
       footer={
         <>
           <AppText selectable variant="caption" color="textSecondary" align="center">
@@ -32,3 +34,7 @@ export function FailureScreen({ cause, onRetry }) {
 export function RenderFailureScreen({ resetErrorBoundary }) {
   return <FailureScreen cause="render" onRetry={resetErrorBoundary} />;
 }
+
+const styles = StyleSheet.create({
+  centered: { justifyContent: 'center' },
+});

@@ -2,6 +2,7 @@ import BusFront from 'lucide-react-native/icons/bus-front';
 import Gauge from 'lucide-react-native/icons/gauge';
 import Timer from 'lucide-react-native/icons/timer';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { useDispatch } from 'react-redux';
 import { AccentedText } from '../components/AccentedText';
 import { AppText } from '../components/AppText';
@@ -36,15 +37,9 @@ export function LocationRequestScreen({ navigation }) {
     await handleFinish();
   }
 
+  // The actions scroll, so that a small screen shows the explanation before the request.
   return (
-    <Screen
-      footer={
-        <>
-          <SaveButton label={t('location.allow')} onSave={handleAllow} />
-          <SaveButton variant="link" label={t('common:actions.notNow')} onSave={handleFinish} />
-        </>
-      }
-    >
+    <Screen>
       <ScreenHeader
         actions={<OnboardingProgress stepNumber={3} />}
         title={<AccentedText i18nKey="onboarding:location.title" />}
@@ -56,6 +51,14 @@ export function LocationRequestScreen({ navigation }) {
       <AppText variant="caption" color="textSecondary" align="center">
         {t('location.manual')}
       </AppText>
+      <View style={styles.actions}>
+        <SaveButton label={t('location.allow')} onSave={handleAllow} />
+        <SaveButton variant="link" label={t('common:actions.notNow')} onSave={handleFinish} />
+      </View>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  actions: { marginTop: 'auto', marginBottom: -16, gap: 6 },
+});

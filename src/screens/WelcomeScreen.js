@@ -27,7 +27,7 @@ export function WelcomeScreen({ navigation }) {
   // The actions scroll with the disclaimer, so that a small screen shows all of it first.
   return (
     <HeroScreen
-      heroRatio={0.3}
+      heroRatio={0.33}
       heroContent={
         <AppText variant="display" style={{ color: palette.wordmark }}>
           {t('wordmark')}
