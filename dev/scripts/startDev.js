@@ -53,7 +53,7 @@ async function startDev() {
     API_URL: apiUrl,
     PREVIEW_PORT,
   });
-  await Promise.all([waitForOutput(metro, /Dev server ready/), waitForOutput(preview, /Local/)]);
+  await Promise.all([waitForOutput(metro, /Welcome to Metro/), waitForOutput(preview, /Local/)]);
   printAddresses(apiUrl);
 }
 
