@@ -9,6 +9,7 @@ import (
 // assignAccessZones sets Edge.IsAccessOnly and Segment.AccessZone.
 func (b *builder) assignAccessZones() {
 	b.markAccessOnlyEdges()
+	b.closeGatesBetweenPublicEdges()
 	var zoneCount int32
 	for segment := range roadgraph.SegmentID(len(b.graph.Segments)) {
 		if b.needsAccessZone(segment) {
@@ -23,9 +24,7 @@ func (b *builder) assignAccessZones() {
 func (b *builder) markAccessOnlyEdges() {
 	graph := b.graph
 	publicParts, sizes := findStrongComponents(graph, func(from, to roadgraph.EdgeID) bool {
-		isUTurn := graph.Edges[from].Segment == graph.Edges[to].Segment
-		return b.getWay(graph.Edges[to].Segment).access == accessPublic &&
-			(isUTurn || b.nodes[graph.GetEndJunction(from)].access == accessPublic)
+		return b.getWay(graph.Edges[to].Segment).access == accessPublic && !b.passesRestrictedGate(from, to)
 	})
 	largestPartByComponent := map[int32]int32{}
 	for id, edge := range graph.Edges {
@@ -36,6 +35,27 @@ func (b *builder) markAccessOnlyEdges() {
 	for id, edge := range graph.Edges {
 		graph.Edges[id].IsAccessOnly = edge.Component == 0 || publicParts[id] != largestPartByComponent[edge.Component]
 	}
+}
+
+// closeGatesBetweenPublicEdges removes the turns through a restricted gate that no destination needs.
+func (b *builder) closeGatesBetweenPublicEdges() {
+	graph := b.graph
+	keptTurns := graph.Turns[:0]
+	for from := range roadgraph.EdgeID(len(graph.Edges)) {
+		edge, firstTurn := &graph.Edges[from], int32(len(keptTurns))
+		for _, turn := range graph.GetTurns(from) {
+			if edge.IsAccessOnly || graph.Edges[turn.To].IsAccessOnly || !b.passesRestrictedGate(from, turn.To) {
+				keptTurns = append(keptTurns, turn)
+			}
+		}
+		edge.FirstTurn, edge.EndTurn = firstTurn, int32(len(keptTurns))
+	}
+	graph.Turns = keptTurns
+}
+
+func (b *builder) passesRestrictedGate(from, to roadgraph.EdgeID) bool {
+	isUTurn := b.graph.Edges[from].Segment == b.graph.Edges[to].Segment
+	return !isUTurn && b.nodes[b.graph.GetEndJunction(from)].access == accessRestricted
 }
 
 func (b *builder) needsAccessZone(id roadgraph.SegmentID) bool {
