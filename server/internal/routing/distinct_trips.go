@@ -3,6 +3,7 @@ package routing
 import (
 	"cmp"
 	"context"
+	"iter"
 	"slices"
 
 	"layby/internal/roadgraph"
@@ -94,22 +95,21 @@ func (selection *tripSelection) addLegVariations(base trip, legIndex int, platea
 
 func (selection *tripSelection) add(legs trip) {
 	selection.trips = append(selection.trips, legs)
-	selection.edgeSets = append(selection.edgeSets, newEdgeSet(legs.listEdges))
+	selection.edgeSets = append(selection.edgeSets, newEdgeSet(selection.listEdgesOfSegments(legs)))
 }
 
 // getDistinctShare returns the share of candidate's length that is off the most similar selected trip.
 func (selection *tripSelection) getDistinctShare(candidate trip) float64 {
 	share := 1.0
 	for _, selected := range selection.edgeSets {
-		var distinctM, totalM float32
-		for edge := range candidate.listEdges {
-			lengthM := selection.router.graph.GetSegment(edge).LengthM
-			totalM += lengthM
-			if !selected.has(edge) {
-				distinctM += lengthM
+		var distinctM, totalM float64
+		for current := range selection.router.listSteps(candidate) {
+			totalM += current.lengthM
+			if !selected.has(current.edge) {
+				distinctM += current.lengthM
 			}
 		}
-		share = min(share, float64(distinctM/totalM))
+		share = min(share, distinctM/totalM)
 	}
 	return share
 }
@@ -124,11 +124,15 @@ func (selection *tripSelection) countRevisits(current leg) int {
 	return len(junctions) - len(slices.Compact(junctions))
 }
 
-func (legs trip) listEdges(yield func(roadgraph.EdgeID) bool) {
-	for _, current := range legs {
-		for _, edge := range current.Edges {
-			if !yield(edge) {
-				return
+// listEdgesOfSegments yields the edges of legs and their opposites: a road driven the other way is not another road.
+func (selection *tripSelection) listEdgesOfSegments(legs trip) iter.Seq[roadgraph.EdgeID] {
+	return func(yield func(roadgraph.EdgeID) bool) {
+		for current := range selection.router.listSteps(legs) {
+			segment := selection.router.graph.GetSegment(current.edge)
+			for edge := segment.FirstEdge; edge < segment.EndEdge; edge++ {
+				if !yield(edge) {
+					return
+				}
 			}
 		}
 	}

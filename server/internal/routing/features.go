@@ -35,7 +35,7 @@ func (router *Router) findFeatures(legs trip, steps []step, stretchTypes roadgra
 	for featureType := range (stretchTypes & presentTypes).All {
 		features = append(features, router.findStretches(steps, featureType)...)
 	}
-	features = slices.Concat(features, router.findPlacesToStop(steps, features), router.findHighwayExits(steps), router.findStops(legs, steps))
+	features = slices.Concat(router.findStops(legs, steps), router.findPlacesToStop(steps, features), features, router.findHighwayExits(steps))
 	slices.SortStableFunc(features, func(first, second Feature) int { return cmp.Compare(first.OffsetM, second.OffsetM) })
 	return features
 }
