@@ -4,6 +4,7 @@ import (
 	"context"
 	"errors"
 	"fmt"
+	netmail "net/mail"
 	"path/filepath"
 
 	"github.com/redis/go-redis/v9"
@@ -37,6 +38,10 @@ func (a *App) wireAccounts(ctx context.Context, options Options, handler *httpap
 	if err := db.WithContext(ctx).Raw("SELECT current_database()").Scan(&namespace).Error; err != nil {
 		return err
 	}
+	sender, err := netmail.ParseAddress(settings.MailFrom)
+	if err != nil {
+		return err
+	}
 	redisOptions, err := redis.ParseURL(settings.RedisURL)
 	if err != nil {
 		return err
@@ -45,6 +50,7 @@ func (a *App) wireAccounts(ctx context.Context, options Options, handler *httpap
 	redisClient := redis.NewClient(redisOptions)
 	queue := jobs.NewQueue(redisClient, namespace)
 
+	handler.ContactEmail = sender.Address
 	handler.Auth = &auth.Service{
 		DB:              db,
 		Secret:          settings.JWTSecret,

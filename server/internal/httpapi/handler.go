@@ -19,4 +19,6 @@ type Handler struct {
 	Accounts *account.Service
 	Records  *syncstore.Store
 	Events   *syncevents.Hub
+	// ContactEmail is the address that the privacy page gives.
+	ContactEmail string
 }

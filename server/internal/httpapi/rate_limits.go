@@ -9,6 +9,7 @@ import (
 	"golang.org/x/time/rate"
 
 	"layby/internal/apperror"
+	"layby/internal/pages"
 )
 
 // One subscriber controls a whole IPv6 /64.
@@ -51,7 +52,7 @@ func limitRates(limits RateLimits) echo.MiddlewareFunc {
 				return next(c)
 			case "/places/search", "/routes/search", "/routes/practice":
 				return limitSearch(next)(c)
-			case "/auth/request-code", "/auth/verify":
+			case "/auth/request-code", "/auth/verify", deleteAccountPath, confirmDeletionPath:
 				return limitSignIn(next)(c)
 			case "/export":
 				return limitExport(next)(c)
@@ -69,9 +70,13 @@ func newRateLimiter(limit RateLimit) echo.MiddlewareFunc {
 			Burst: limit.Burst,
 		}),
 		IdentifierExtractor: identifyClient,
-		DenyHandler: func(echo.Context, string, error) error {
-			return apperror.New(apperror.RateLimited, "request rate of this IP address exceeds one per %s", limit.Interval).
+		DenyHandler: func(c echo.Context, _ string, _ error) error {
+			refusal := apperror.New(apperror.RateLimited, "request rate of this IP address exceeds one per %s", limit.Interval).
 				WithRetryAfter(limit.Interval)
+			if c.Path() == deleteAccountPath || c.Path() == confirmDeletionPath {
+				return writePage(c, pages.DeletionEmail, pages.Content{}, refusal)
+			}
+			return refusal
 		},
 	})
 }

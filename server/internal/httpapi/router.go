@@ -68,6 +68,7 @@ func NewRouter(handler *Handler, options RouterOptions) (http.Handler, error) {
 	)
 	api.RegisterHandlers(router, api.NewStrictHandler(handler, nil))
 	router.GET(syncEventsPath, handler.subscribeToSyncEvents)
+	handler.registerPages(router)
 	return router, nil
 }
 

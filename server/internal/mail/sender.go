@@ -21,7 +21,7 @@ var ErrRecipientRejected = errors.New("SMTP server permanently rejected the reci
 var (
 	//go:embed code.txt
 	textSource string
-	//go:embed code.html
+	//go:embed code.gohtml
 	htmlSource string
 
 	textTemplate = texttemplate.Must(texttemplate.New("text").Parse(textSource))
