@@ -1,4 +1,5 @@
 import { isCompletion, isReflected } from './reflections';
+import { countCodePoints, MAX_TEXT_LENGTHS } from './text';
 
 export const MIN_LEVEL = 1;
 export const MAX_LEVEL = 10;
@@ -36,6 +37,10 @@ export function getLadderProgress(ladder) {
     completedCount: ladder.filter(step => step.status === 'completed').length,
     stepCount: ladder.length,
   };
+}
+
+export function isStepTitleValid(title) {
+  return title !== '' && countCodePoints(title) <= MAX_TEXT_LENGTHS.stepTitle;
 }
 
 /** Returns the `order` that puts a step after all steps of `level`. */
