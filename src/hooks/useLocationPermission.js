@@ -1,6 +1,6 @@
 import { useDispatch, useSelector } from 'react-redux';
 import { useServices } from '../services/ServicesContext';
-import { locationStatusChanged, selectLocationStatus } from '../store/driveSlice';
+import { locationPermissionRead, selectLocationStatus } from '../store/locationSlice';
 
 /**
  * Returns the location permission, which is null until the motion lock has read it.
@@ -13,7 +13,7 @@ export function useLocationPermission() {
 
   async function requestPermission() {
     const nextStatus = await location.requestPermission();
-    dispatch(locationStatusChanged(nextStatus));
+    dispatch(locationPermissionRead(nextStatus));
     return nextStatus;
   }
 

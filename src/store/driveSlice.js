@@ -8,7 +8,6 @@ export const driveSlice = createSlice({
     isMotionLocked: false,
     openDriveSessionId: null,
     followUpSessionId: null,
-    locationStatus: null,
   },
   reducers: {
     motionLocked(state) {
@@ -30,9 +29,6 @@ export const driveSlice = createSlice({
     followUpDismissed(state) {
       state.followUpSessionId = null;
     },
-    locationStatusChanged(state, { payload: locationStatus }) {
-      state.locationStatus = locationStatus;
-    },
   },
   extraReducers: builder =>
     builder.addCase(storageLoaded, (state, { payload }) => {
@@ -45,7 +41,6 @@ export const driveSlice = createSlice({
     selectOpenDriveSessionId: state => state.openDriveSessionId,
     selectIsDriveSessionOpen: state => state.openDriveSessionId !== null,
     selectFollowUpSessionId: state => state.followUpSessionId,
-    selectLocationStatus: state => state.locationStatus,
   },
 });
 
@@ -54,7 +49,6 @@ export const {
   driveSessionOpened,
   followUpDismissed,
   followUpOffered,
-  locationStatusChanged,
   motionLocked,
   motionUnlocked,
 } = driveSlice.actions;
@@ -63,6 +57,5 @@ export const {
   selectFollowUpSessionId,
   selectIsDriveSessionOpen,
   selectIsMotionLocked,
-  selectLocationStatus,
   selectOpenDriveSessionId,
 } = driveSlice.selectors;

@@ -3,6 +3,7 @@ import { entitiesReducer } from './entitiesReducer';
 import { createKeyValueReducer } from './keyValueReducer';
 import { plannerReducer } from './planner';
 import { syncReducer } from './syncSlice';
+import { locationSlice } from './locationSlice';
 
 export const reducers = {
   entities: entitiesReducer,
@@ -11,4 +12,5 @@ export const reducers = {
   drive: driveSlice.reducer,
   planner: plannerReducer,
   sync: syncReducer,
+  location: locationSlice.reducer,
 };

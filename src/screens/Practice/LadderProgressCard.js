@@ -7,8 +7,8 @@ import { selectLadderProgress } from '../../store/ladderSelectors';
 import { selectProfile } from '../../store/selectors';
 import { createStylesHook, useTheme } from '../../theme';
 import { ProgressRing } from './ProgressRing';
+import { useRingFill } from './useRingFill';
 
-const RING_TIMING = { duration: 900 };
 const MAX_HEADING_FRACTION_LENGTH = 4;
 
 /** The completed steps as a ring and a headline. `caption` replaces the user's first goal. */
@@ -18,6 +18,7 @@ export function LadderProgressCard({ caption }) {
   const { colors, isLargeText } = useTheme();
   const { completedCount, stepCount } = useSelector(selectLadderProgress);
   const [goal] = useSelector(selectProfile).goals;
+  const ringFraction = useRingFill(completedCount / Math.max(stepCount, 1));
   const fractionText = t('progress.fraction', { completedCount, stepCount });
   const countText = t(`progress.numbers.${completedCount}`, String(completedCount));
   const captionText = caption ?? (goal && t('progress.goal', { goal }));
@@ -30,12 +31,11 @@ export function LadderProgressCard({ caption }) {
         aria-label={t('progress.ringLabel', { completedCount, stepCount })}
       >
         <ProgressRing
-          fraction={completedCount / Math.max(stepCount, 1)}
+          fraction={ringFraction}
           size={isLargeText ? 116 : 72}
           strokeWidth={7}
           color={colors.accent}
           trackColor={colors.surfaceMuted}
-          timing={RING_TIMING}
         >
           <AppText
             variant={fractionText.length > MAX_HEADING_FRACTION_LENGTH ? 'smallLabel' : 'heading'}

@@ -1,25 +1,19 @@
-import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Animated, { useAnimatedProps, useSharedValue, withTiming } from 'react-native-reanimated';
+import Animated, { useAnimatedProps } from 'react-native-reanimated';
 import Svg, { Circle } from 'react-native-svg';
 
 const AnimatedCircle = Animated.createAnimatedComponent(Circle);
 
-/** A ring around `children` that fills clockwise to `fraction`. `timing` configures withTiming. */
-export function ProgressRing({ fraction, size, strokeWidth, color, trackColor, timing, children }) {
-  const visibleFraction = useSharedValue(0);
+/** A ring around `children` that fills clockwise to `fraction`, a shared value. */
+export function ProgressRing({ fraction, size, strokeWidth, color, trackColor, children }) {
   const radius = (size - strokeWidth) / 2;
   const circumference = 2 * Math.PI * radius;
   const circle = { cx: size / 2, cy: size / 2, r: radius, strokeWidth, fill: 'none' };
   const arc = useAnimatedProps(() => ({
-    strokeDashoffset: circumference * (1 - visibleFraction.get()),
+    strokeDashoffset: circumference * (1 - fraction.get()),
     // A round cap would draw a dot for an empty arc.
-    strokeOpacity: visibleFraction.get() > 0 ? 1 : 0,
+    strokeOpacity: fraction.get() > 0 ? 1 : 0,
   }));
-
-  useEffect(() => {
-    visibleFraction.set(withTiming(fraction, timing));
-  }, [fraction, timing, visibleFraction]);
 
   return (
     <View style={[styles.frame, { width: size, height: size }]}>

@@ -1,0 +1,81 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useDispatch, useSelector } from 'react-redux';
+import { AppText } from '../../components/AppText';
+import { Banner } from '../../components/Banner';
+import { Hint } from '../../components/Hint';
+import { SaveButton } from '../../components/SaveButton';
+import { Screen } from '../../components/Screen/Screen';
+import { SegmentedControl } from '../../components/SegmentedControl';
+import { useDiscardGuard } from '../../components/Sheet/useDiscardGuard';
+import { useDateFormats } from '../../hooks/useDateFormats';
+import { selectIsOnlyCompletion, updateReflection } from '../../store/reflections';
+import { DeleteDriveButton } from './DeleteDriveButton';
+import { ReflectionFields } from './ReflectionFields';
+import { ReflectionHeader } from './ReflectionHeader';
+import { useReflectionForm } from './useReflectionForm';
+
+const OUTCOMES = ['repeat', 'complete'];
+
+export function EditReflectionForm({ driveSession }) {
+  const { t } = useTranslation('drive');
+  const dispatch = useDispatch();
+  const navigation = useNavigation();
+  const { formatDay } = useDateFormats();
+  const isOnlyCompletion = useSelector(state => selectIsOnlyCompletion(state, driveSession));
+  const form = useReflectionForm(driveSession);
+  const [outcome, setOutcome] = useState(driveSession.outcome);
+  const { allowLeaving, discardSheet } = useDiscardGuard(
+    form.values.comfort !== driveSession.comfort ||
+      form.values.note !== (driveSession.note ?? '') ||
+      outcome !== driveSession.outcome,
+  );
+
+  function handleDone() {
+    allowLeaving();
+    navigation.goBack();
+  }
+
+  async function handleSave() {
+    const reflection = form.submit();
+    if (reflection) {
+      await dispatch(updateReflection(driveSession, { ...reflection, outcome }));
+      handleDone();
+    }
+  }
+
+  return (
+    <Screen
+      footer={
+        <>
+          <Hint message={form.hint} />
+          <SaveButton onSave={handleSave} />
+        </>
+      }
+    >
+      <ReflectionHeader
+        stepTitle={driveSession.stepTitle}
+        titleKey="edit"
+        subtitle={formatDay(driveSession.startedAt)}
+        action={<DeleteDriveButton driveSession={driveSession} onDone={handleDone} />}
+      />
+      <ReflectionFields
+        values={form.values}
+        expectedComfort={driveSession.expectedComfort}
+        onChange={form.updateValues}
+      />
+      <AppText variant="label">{t('reflection.outcomeLabel')}</AppText>
+      <SegmentedControl
+        label={t('reflection.outcomeLabel')}
+        options={OUTCOMES.map(value => ({ value, label: t(`reflection.outcomes.${value}`) }))}
+        value={outcome}
+        onChange={setOutcome}
+      />
+      {isOnlyCompletion && outcome === 'repeat' ? (
+        <Banner isAnnounced message={t('reflection.undoCompletion')} />
+      ) : null}
+      {discardSheet}
+    </Screen>
+  );
+}

@@ -1,0 +1,39 @@
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Sprout from 'lucide-react-native/icons/sprout';
+import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
+import { Button } from '../components/Button';
+import { Tag } from '../components/Tag';
+import { selectLadderStepById } from '../store/ladderSelectors';
+import { MissingRecordScreen } from './Practice/MissingRecordScreen';
+import { LastReflectionCard } from './Step/LastReflectionCard';
+import { StepActions } from './Step/StepActions';
+import { StepHeroScreen } from './Step/StepHeroScreen';
+
+const TAG_PROPS_BY_STATUS = {
+  planned: { tone: 'neutral' },
+  active: { tone: 'accent', icon: Sprout },
+  completed: { tone: 'success', icon: CircleCheck },
+};
+
+export function StepScreen({ navigation, route }) {
+  const { t } = useTranslation('practice');
+  const { stepId } = route.params;
+  const step = useSelector(state => selectLadderStepById(state, stepId));
+
+  if (!step) {
+    return <MissingRecordScreen type="step" />;
+  }
+  return (
+    <StepHeroScreen
+      step={step}
+      statusTag={<Tag label={t(`statuses.${step.status}`)} {...TAG_PROPS_BY_STATUS[step.status]} />}
+      footer={
+        <Button label={t('step.start')} onPress={() => navigation.navigate('Drive', { stepId })} />
+      }
+    >
+      <LastReflectionCard stepId={stepId} />
+      <StepActions step={step} />
+    </StepHeroScreen>
+  );
+}
