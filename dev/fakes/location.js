@@ -3,6 +3,8 @@ import { createFakePermission } from './permission';
 const SAMPLE_INTERVAL_MS = 1000;
 const SAMPLE_ACCURACY_M = 5;
 const KPH_PER_MPS = 3.6;
+// 14 Orchard Lane in the sample town.
+const DEFAULT_POSITION = { lat: 42.49042, lng: -72.53172 };
 
 /** The speeds that the preview's panel and the phone's Dev Menu offer, by caption. */
 export const SPEED_PRESETS_KPH = { Parked: 0, '5 km/h': 5, '50 km/h': 50, 'No signal': null };
@@ -11,7 +13,7 @@ export function createFakeLocation() {
   const permission = createFakePermission('granted');
   const watchers = new Set();
   let speedKph = 0;
-  let position = { lat: 42.5, lng: -72.5 };
+  let position = DEFAULT_POSITION;
 
   function reportSpeed({ onSample, onDisabled }) {
     if (permission.hasPermissionStatus('unavailable')) {

@@ -41,7 +41,7 @@ export async function createPreviewServices() {
   });
   services.config.apiUrl = API_URL;
   services.contacts.setPickResult(SAMPLE_CONTACT);
-  await moveToMapCenter(services.location);
+  await movePositionIntoCoverage(services.location);
   return services;
 }
 
@@ -56,10 +56,13 @@ function createDownloadSharing() {
   };
 }
 
-async function moveToMapCenter(locationService) {
+async function movePositionIntoCoverage(locationService) {
   try {
     const { south, west, north, east } = (await fetchJson('/coverage')).bounds;
-    locationService.setPosition({ lat: (south + north) / 2, lng: (west + east) / 2 });
+    const { lat, lng } = await locationService.getCurrentPosition();
+    if (lat < south || lat > north || lng < west || lng > east) {
+      locationService.setPosition({ lat: (south + north) / 2, lng: (west + east) / 2 });
+    }
   } catch (error) {
     console.warn(`The position stays in the sample town: ${error.message}`);
   }
