@@ -15,6 +15,7 @@ import { useMotionLockEffect } from './MotionLock/useMotionLockEffect';
 import { MissingRecordScreen } from './Practice/MissingRecordScreen';
 import { LastReflectionCard } from './Step/LastReflectionCard';
 import { StepHeroScreen } from './Step/StepHeroScreen';
+import { StepRouteCard } from './StepRoute/StepRouteCard';
 import { TipCard } from './Tips/TipCard';
 
 export function DriveScreen({ route }) {
@@ -66,6 +67,7 @@ function ParkedState({ step }) {
       {step.isStationary ? null : <ManualModeBanner />}
       <LastReflectionCard stepId={step.id} />
       <ExpectedComfortField value={expectedComfort} onChange={setExpectedComfort} />
+      {step.isStationary ? null : <StepRouteCard stepId={step.id} isOfferHidden />}
     </StepHeroScreen>
   );
 }

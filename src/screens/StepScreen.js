@@ -9,6 +9,7 @@ import { MissingRecordScreen } from './Practice/MissingRecordScreen';
 import { LastReflectionCard } from './Step/LastReflectionCard';
 import { StepActions } from './Step/StepActions';
 import { StepHeroScreen } from './Step/StepHeroScreen';
+import { StepRouteCard } from './StepRoute/StepRouteCard';
 
 const TAG_PROPS_BY_STATUS = {
   planned: { tone: 'neutral' },
@@ -33,6 +34,7 @@ export function StepScreen({ navigation, route }) {
       }
     >
       <LastReflectionCard stepId={stepId} />
+      {step.isStationary ? null : <StepRouteCard stepId={stepId} />}
       <StepActions step={step} />
     </StepHeroScreen>
   );
