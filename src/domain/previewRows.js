@@ -19,6 +19,8 @@ const FILTER_TYPES = ['note', ...ROAD_FEATURES, 'highwayExit', 'parking'];
 const ROUTE_START = { offsetM: 0, offsetS: 0 };
 const NO_EXTENT = { lengthM: 0, durationS: 0 };
 
+const isPlain = ({ type }) => type === 'plain';
+
 function buildFeatureRows({ features, stops }) {
   const stopFeatures = features.filter(({ type }) => type === 'stop');
   return features.map((feature, index) => {
@@ -57,7 +59,7 @@ function estimateOffsetS(rows, offsetM) {
   return Math.round(previous.offsetS + fraction * (next.offsetS - previous.offsetS));
 }
 
-/** @returns {PreviewRow[]} In driving order. A note follows the other rows at its offset. */
+/** @returns {PreviewRow[]} In driving order. A note follows the features at its offset. */
 export function buildPreviewRows(route, notes) {
   const routeEnd = { offsetM: route.distanceM, offsetS: route.durationS };
   const routeRows = insertPlainRows([
@@ -79,7 +81,9 @@ export function buildPreviewRows(route, notes) {
     offsetS: estimateOffsetS(routeRows, note.offsetM),
     ...NO_EXTENT,
   }));
-  return [...routeRows, ...noteRows].sort((left, right) => left.offsetM - right.offsetM);
+  return [...routeRows, ...noteRows].sort(
+    (left, right) => left.offsetM - right.offsetM || isPlain(left) - isPlain(right),
+  );
 }
 
 /** @returns {PreviewRow | undefined} */

@@ -26,8 +26,8 @@ export function buildRouteLines(route, path, palette) {
   const { coordinates } = path;
   const featureLines = listDrawnFeatures(route)
     .filter(({ lengthM }) => lengthM > 0)
-    .map(feature => ({
-      id: `${feature.type}-${feature.offsetM}`,
+    .map((feature, index) => ({
+      id: `${feature.type}-${index}`,
       coordinates: path.sliceCoordinates(feature),
       color: featureColors[feature.type],
       width: ROUTE_WIDTH,
