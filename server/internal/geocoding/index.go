@@ -24,6 +24,7 @@ func indexObjects(objects []mapObject) (*Index, error) {
 	for _, street := range builder.groupStreets(objects) {
 		builder.addStreet(street)
 	}
+	builder.addPostcodes(objects)
 	builder.addWords()
 	return &builder.Index, nil
 }
@@ -58,6 +59,21 @@ func (b *indexBuilder) addLandmark(object mapObject, name string, isNameShared b
 		Label:      formatLabel(name, address, locality),
 		OwnContext: formatContext(listLocalityTokens(object.tags, locality), tokenizeText(address+" "+getCategory(object.tags))),
 	})
+}
+
+// addPostcodes makes each postcode a place of its own, at its most central address.
+func (b *indexBuilder) addPostcodes(objects []mapObject) {
+	objectsByPostcode := map[string][]mapObject{}
+	for _, object := range objects {
+		if postcode := normalizeName(strings.ReplaceAll(object.tags.Find("addr:postcode"), " ", "")); postcode != "" {
+			objectsByPostcode[postcode] = append(objectsByPostcode[postcode], object)
+		}
+	}
+	for _, postcode := range slices.Sorted(maps.Keys(objectsByPostcode)) {
+		object := findCentralObject(objectsByPostcode[postcode])
+		name, locality := object.tags.Find("addr:postcode"), b.surroundings.getLocality(object)
+		b.addPlace(object, []string{name, postcode}, placeRow{Kind: kindSettlement, Label: formatLabel(name, locality), OwnContext: normalizeName(locality)})
+	}
 }
 
 // addPlace completes row with an id, names and the position of object, and returns the id.

@@ -18,6 +18,7 @@ const (
 	// Results with one title within these distances are one place that is mapped more than once.
 	duplicateDistanceM       = 150
 	duplicateStreetDistanceM = 1000
+	maxLocalityDiameterM     = 5000
 )
 
 // kindCosts order otherwise equal matches.
@@ -72,11 +73,16 @@ func selectDistinct(results []result) []result {
 }
 
 func (r result) isDuplicateOf(other result) bool {
-	maxDistanceM := float64(duplicateDistanceM)
-	if r.Precision == PrecisionStreet {
-		maxDistanceM = duplicateStreetDistanceM
-	}
-	return geo.Distance(r.Point, other.Point) < maxDistanceM && slices.Equal(tokenizeTitle(r.Label), tokenizeTitle(other.Label))
+	distanceM := geo.Distance(r.Point, other.Point)
+	isSameStreet := r.Precision == PrecisionStreet && (distanceM < duplicateStreetDistanceM ||
+		distanceM < maxLocalityDiameterM && (hasEveryToken(r.Label, other.Label) || hasEveryToken(other.Label, r.Label)))
+	return (distanceM < duplicateDistanceM || isSameStreet) && slices.Equal(tokenizeTitle(r.Label), tokenizeTitle(other.Label))
+}
+
+// hasEveryToken recognises two spellings of one locality, such as "Washington DC" and "Washington".
+func hasEveryToken(label, shorterLabel string) bool {
+	tokens := tokenizeText(label)
+	return !slices.ContainsFunc(tokenizeText(shorterLabel), func(token string) bool { return !slices.Contains(tokens, token) })
 }
 
 func tokenizeTitle(label string) []string {

@@ -11,11 +11,7 @@ import (
 	"gorm.io/gorm"
 )
 
-const (
-	searchTimeout = 5 * time.Second
-	// maxIgnoredTokenCount covers an ending such as "DC 20500, United States of America".
-	maxIgnoredTokenCount = 8
-)
+const searchTimeout = 5 * time.Second
 
 // Precision says how closely a Place matches the query.
 type Precision string
@@ -58,7 +54,6 @@ func (s *Searcher) SearchPlaces(ctx context.Context, text string, bias *orb.Poin
 	return places, nil
 }
 
-// searchText tries ever looser readings of text and returns the results of the first that has any.
 func (s *Searcher) searchText(ctx context.Context, text string, bias *orb.Point) ([]result, error) {
 	if point, isCoordinates := parseCoordinates(text); isCoordinates {
 		label := fmt.Sprintf("%.5f %.5f", point.Lat(), point.Lon())
@@ -73,41 +68,10 @@ func (s *Searcher) searchText(ctx context.Context, text string, bias *orb.Point)
 	if results, err := s.searchQuery(ctx, q, bias); err != nil || len(results) > 0 {
 		return results, err
 	}
-	q, err := s.addCorrections(ctx, q)
-	if err != nil {
-		return nil, err
-	}
-	if results, err := s.searchQuery(ctx, q, bias); err != nil || len(results) > 0 {
-		return results, err
-	}
-	return s.searchWithoutEnding(ctx, q, bias)
+	return s.searchLoosely(ctx, q, bias)
 }
 
 func (s *Searcher) searchQuery(ctx context.Context, q query, bias *orb.Point) ([]result, error) {
 	candidates, err := s.findCandidates(ctx, q, bias)
 	return rankCandidates(q, candidates, bias), err
-}
-
-// searchWithoutEnding ignores the last tokens of q, since a pasted address often ends in a state,
-// postcode or country that the map lacks. The rest must have a whole name. Unless it also has a
-// locality that fits, the user may mean another town, so the match is not exact.
-func (s *Searcher) searchWithoutEnding(ctx context.Context, q query, bias *orb.Point) ([]result, error) {
-	var accepted []result
-	for length := len(q) - 1; length >= max(1, len(q)-maxIgnoredTokenCount) && len(accepted) == 0; length-- {
-		results, err := s.searchQuery(ctx, q[:length], bias)
-		if err != nil {
-			return nil, err
-		}
-		isEndingSeparate := q[length].isAfterComma || hasDigit(q[length].text)
-		for _, result := range results {
-			if !result.isComplete || !(result.endsInContext || isEndingSeparate) {
-				continue
-			}
-			if !result.endsInContext && result.Precision == PrecisionExact {
-				result.Precision = PrecisionFuzzy
-			}
-			accepted = append(accepted, result)
-		}
-	}
-	return accepted, nil
 }

@@ -33,6 +33,7 @@ func TestSearchFindsAnAddressAsPeopleTypeIt(t *testing.T) {
 		{"no accents", "76 triq il hgejjeg", "76 Triq il-Ħġejjeġ, Ashford"},
 		{"abbreviations", "200 Massachusetts Ave. N.W.", avenueLabel},
 		{"split compass point", "200 Massachusetts Avenue North West", avenueLabel},
+		{"missing space", "3 OrchardLane", "3 Orchard Lane, Ashford"},
 		{"prefix", "200 Massach", avenueLabel},
 		{"number after the street", "Orchard Lane 3", "3 Orchard Lane, Ashford"},
 		{"number with a letter", "58a Mill Street", "58A Mill Street, Ashford"},
@@ -60,7 +61,9 @@ func TestSearchFindsANamedPlaceAsPeopleTypeIt(t *testing.T) {
 		{"category", "Wellco pharmacy Brayton", "Wellco, Mill Street, Brayton"},
 		{"comma in the name", "Smith, Jones", "Smith Jones and Partners, Ashford"},
 		{"another script", "библиотека", "Библиотека, Ashford"},
+		{"extra space", "River Side Park", "Riverside Park, Ashford"},
 		{"settlement", "Brayton", "Brayton"},
+		{"postcode", "ab12cd", "AB1 2CD, Ashford"},
 	})
 }
 
@@ -71,6 +74,7 @@ func TestSearchMarksACorrectedMatchAsFuzzy(t *testing.T) {
 		{"wrong letter in a short word", "3 Orchard Lame", "3 Orchard Lane, Ashford"},
 		{"transposition in a short word", "58a Mlil Street", "58A Mill Street, Ashford"},
 		{"two edits in a long word", "200 Masachusets Ave NW", "200 Massachusetts Avenue Northwest, Ashford"},
+		{"unknown state without a comma", "3 Orchard Lane XY", "3 Orchard Lane, Ashford"},
 		{"unknown town", "3 Orchard Lane, Springfield", "3 Orchard Lane, Ashford"},
 	})
 }
@@ -89,7 +93,7 @@ func TestSearchFindsNothingForNonsense(t *testing.T) {
 	searcher := importTwoTowns(t)
 	for _, query := range []string{
 		"qzxv wkjh", "14 Zzyqx Street", "Flurbnix Park", "Riverside Park Flurbnix", "%%% ___", "the of", "' | !:*", "\x00",
-		"Rivrside Prak", "200 Massachusetts Avenue Northeast", "Terminus",
+		"Rivrside Prak", "200 Massachusetts Avenue Northeast", "3 Orchard Lane West", "Wellco 9th Street", "Terminus",
 	} {
 		assert.Empty(t, searchPlaces(t, searcher, query), query)
 	}

@@ -13,6 +13,8 @@ const (
 	minCorrectedLength = 4
 	// minTwoEditLength is the token length from which a correction may be two edits away.
 	minTwoEditLength = 9
+	// wordPatternsSQL takes LIKE patterns separated by spaces.
+	wordPatternsSQL = "word LIKE ANY (string_to_array(?, ' '))"
 )
 
 // addCorrections returns a copy of q whose tokens also match the map's words that they may misspell.
@@ -39,7 +41,7 @@ func (s *Searcher) addCorrections(ctx context.Context, q query) (query, error) {
 func (s *Searcher) findSimilarWords(ctx context.Context, token string) ([]string, error) {
 	var words []string
 	err := s.db.WithContext(ctx).Model(&wordRow{}).
-		Where("word % ? OR word LIKE ANY (string_to_array(?, ' '))", token, strings.Join(listEditPatterns(token), " ")).
+		Where("word % ? OR "+wordPatternsSQL, token, strings.Join(listEditPatterns(token), " ")).
 		Pluck("word", &words).Error
 	if err != nil {
 		return nil, fmt.Errorf("find similar words: %w", err)

@@ -53,7 +53,7 @@ func (b *indexBuilder) addStreet(s *street) {
 	for index, address := range s.addresses {
 		addressContexts[index] = listLocalityTokens(address.tags, s.locality)
 	}
-	streetID := b.addPlace(s.findCentralObject(), names, placeRow{
+	streetID := b.addPlace(s.findStoppingPoint(), names, placeRow{
 		Kind:       kindStreet,
 		Label:      formatLabel(s.name, s.locality),
 		OwnContext: formatContext(tokenizeText(s.locality), slices.Concat(addressContexts...)),
@@ -72,12 +72,16 @@ func (b *indexBuilder) addStreet(s *street) {
 	}
 }
 
-// findCentralObject returns the way, or failing that the address, nearest to the middle of the street.
-func (s *street) findCentralObject() mapObject {
-	objects := s.ways
+// findStoppingPoint returns the object that stands for the whole street: if possible a way on which a car can stop.
+func (s *street) findStoppingPoint() mapObject {
+	objects := slices.DeleteFunc(slices.Clone(s.ways), func(way mapObject) bool { return way.tags.HasTag("bridge") || way.tags.HasTag("tunnel") })
 	if len(objects) == 0 {
-		objects = s.addresses
+		objects = slices.Concat(s.ways, s.addresses)
 	}
+	return findCentralObject(objects)
+}
+
+func findCentralObject(objects []mapObject) mapObject {
 	var points orb.MultiPoint
 	for _, object := range objects {
 		points = append(points, object.point)

@@ -12,8 +12,7 @@ import (
 )
 
 const (
-	metersPerDegree = 111_320
-	// An object without addr:city takes the commonest one of its nearest neighbours.
+	metersPerDegree      = 111_320
 	neighborCount        = 7
 	maxNeighborDistanceM = 400
 	// nearbyAreaCount is how many settlements, and how many districts, a query may name for a place.
@@ -62,20 +61,25 @@ func (s *surroundings) getLocality(object mapObject) string {
 	if city := object.tags.Find("addr:city"); city != "" {
 		return city
 	}
-	locality, neighborCounts := "", map[string]int{}
-	for _, neighbor := range findNearest(s.cityAddresses, object.point, neighborCount, maxNeighborDistanceM) {
-		city := neighbor.tags.Find("addr:city")
-		if neighborCounts[city]++; neighborCounts[city] > neighborCounts[locality] {
-			locality = city
-		}
-	}
-	if locality != "" {
-		return locality
+	if city := s.getNeighborsCity(object.point, maxNeighborDistanceM); city != "" {
+		return city
 	}
 	if nearest := findNearest(s.settlements, object.point, 1, maxSettlementDistanceM); len(nearest) > 0 {
 		return nearest[0].tags.Find("name")
 	}
-	return ""
+	return s.getNeighborsCity(object.point, areaRadiiM["village"])
+}
+
+// getNeighborsCity returns the commonest addr:city among the nearest objects that have one.
+func (s *surroundings) getNeighborsCity(point orb.Point, maxDistanceM float64) string {
+	commonest, counts := "", map[string]int{}
+	for _, neighbor := range findNearest(s.cityAddresses, point, neighborCount, maxDistanceM) {
+		city := neighbor.tags.Find("addr:city")
+		if counts[city]++; counts[city] > counts[commonest] {
+			commonest = city
+		}
+	}
+	return commonest
 }
 
 // listNearbyTokens returns the tokens of the settlements and districts around point.
