@@ -29,6 +29,7 @@ body {
     max-height: calc(100dvh - 44px);
     border: 10px solid #14161d;
     border-radius: 52px;
+    background: #14161d;
     box-shadow: 0 24px 60px #2a356040;
   }
 }

@@ -24,7 +24,7 @@ export const MAP_COLORS = {
 
 // Line widths are in points at this zoom level, and grow by ZOOM_WIDTH_FACTOR for each level above it.
 const REFERENCE_ZOOM = 14;
-const ZOOM_WIDTH_FACTOR = 1.5;
+const ZOOM_WIDTH_FACTOR = 1.65;
 
 /** Converts the body of GET /dev/map to one layer per style, in drawing order. */
 export function decodeBaseMap({ roads, water, parks }) {

@@ -12,7 +12,10 @@ export function watchLongPress(map, onLongPress) {
 
   const handlers = {
     mousedown(event) {
-      timeoutId = setTimeout(() => reportLongPress(event), LONG_PRESS_MS);
+      timeoutId = setTimeout(() => {
+        suppressNextClick(map.getContainer());
+        reportLongPress(event);
+      }, LONG_PRESS_MS);
     },
     mouseup: cancelTimeout,
     movestart: cancelTimeout,
@@ -24,4 +27,12 @@ export function watchLongPress(map, onLongPress) {
     cancelTimeout();
     map.off(handlers);
   };
+}
+
+/** Releasing the button after a long press must not also press the line under it. */
+function suppressNextClick(container) {
+  container.addEventListener('click', event => event.stopPropagation(), {
+    capture: true,
+    once: true,
+  });
 }

@@ -4,6 +4,8 @@ import { useState } from 'react';
 import { fetchJson } from '../devApi';
 import { Card } from './Card';
 
+const MAX_ADDRESS_COUNT = 8;
+
 export function AddressesCard() {
   const [copiedAddress, setCopiedAddress] = useState(null);
   // The server can still be compiling or importing its map when the page opens.
@@ -24,7 +26,7 @@ export function AddressesCard() {
       {map ? (
         <>
           <div className="chips">
-            {map.sampleAddresses.map(address => (
+            {map.sampleAddresses.slice(0, MAX_ADDRESS_COUNT).map(address => (
               <button key={address} onClick={() => handleCopy(address)}>
                 {address}
               </button>

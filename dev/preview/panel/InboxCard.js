@@ -20,7 +20,10 @@ export function InboxCard() {
       items={messages.map(({ to, subject, text }) => (
         <>
           <strong>{subject}</strong>
-          {`To ${to}. ${text}`}
+          <details>
+            <summary>{`To ${to}`}</summary>
+            <pre>{text}</pre>
+          </details>
         </>
       ))}
     />

@@ -17,6 +17,8 @@ export function PreviewPage() {
     function handleDeviceReady(event) {
       setDevice(event.detail);
       setLoadCount(count => count + 1);
+      setPhoneSize(PHONE_SIZES.Standard);
+      setColorScheme('light');
     }
     window.addEventListener('deviceready', handleDeviceReady);
     return () => window.removeEventListener('deviceready', handleDeviceReady);
