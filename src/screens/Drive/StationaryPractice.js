@@ -26,7 +26,7 @@ export function StationaryPractice({ step, driveSessionId }) {
 
   function handleDone() {
     dispatch(confirmParking());
-    navigation.dispatch(showDriveReflection(driveSessionId));
+    navigation.dispatch(showDriveReflection(navigation.getState(), driveSessionId));
   }
 
   return (

@@ -35,7 +35,7 @@ export function MotionLock({ children }) {
     }
     dispatch(confirmParking());
     if (driveSession) {
-      navigation.dispatch(showDriveReflection(driveSession.id));
+      navigation.dispatch(showDriveReflection(navigation.getRootState(), driveSession.id));
     }
   }
 
