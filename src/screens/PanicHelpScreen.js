@@ -6,7 +6,7 @@ import { View } from 'react-native';
 import { AccentedText } from '../components/AccentedText';
 import { AppText } from '../components/AppText';
 import { Button } from '../components/Button';
-import { ButtonRow } from '../components/ButtonRow';
+import { IconButton } from '../components/IconButton';
 import { ListGroup } from '../components/ListGroup';
 import { Screen } from '../components/Screen/Screen';
 import { ScreenHeader } from '../components/Screen/ScreenHeader';
@@ -27,20 +27,11 @@ export function PanicHelpScreen() {
   const { reset, contacts } = useSupportActions();
 
   return (
-    <Screen
-      footer={
-        <ButtonRow>
-          <Button icon={reset.icon} label={reset.label} onPress={reset.onPress} />
-          <Button
-            variant="secondary"
-            icon={contacts.icon}
-            label={contacts.label}
-            onPress={contacts.onPress}
-          />
-        </ButtonRow>
-      }
-    >
+    <Screen footer={<Button icon={reset.icon} label={reset.label} onPress={reset.onPress} />}>
       <ScreenHeader
+        actions={
+          <IconButton icon={contacts.icon} label={contacts.label} onPress={contacts.onPress} />
+        }
         title={<AccentedText i18nKey="drive:panic.title" />}
         subtitle={t('panic.subtitle')}
       />

@@ -29,12 +29,12 @@ export function ExercisePlayer({ kind, onRepeat, onDone }) {
   const { t } = useTranslation('home');
   const styles = useStyles();
   const durationS = EXERCISE_DURATIONS_S[kind];
-  const timer = useExerciseTimer(durationS);
+  const recordSecondsDone = useExerciseRecording(kind);
+  const timer = useExerciseTimer(durationS, recordSecondsDone);
   const phase = getPlayerPhase(timer);
   const promptKey = timer.isRunning ? getExercisePrompt(kind, timer.elapsedS) : undefined;
   const prompt = promptKey && t(`player.prompts.${promptKey}`);
   const title = t(`player.phases.${phase}.title`);
-  useExerciseRecording(kind, timer);
   useKeepAwake(!timer.isFinished);
   useHapticCue(HAPTIC_CUES_BY_PHASE[phase]);
   useAnnouncement(title);
@@ -66,9 +66,12 @@ export function ExercisePlayer({ kind, onRepeat, onDone }) {
   );
 }
 
-const useStyles = createStylesHook(({ spacing, typography }) => ({
+const useStyles = createStylesHook(({ isLargeText, spacing, typography }) => ({
   content: { paddingBottom: spacing.xs },
-  instruction: { gap: spacing.xs },
+  instruction: { flexGrow: 0.35, alignItems: 'center', gap: spacing.xs },
   // Room for a prompt, so that the figure stays still when the text changes.
-  text: { minHeight: typography.body.lineHeight * 2 },
+  text: {
+    minHeight: typography.body.lineHeight * (isLargeText ? 4 : 2),
+    maxWidth: typography.body.fontSize * 19,
+  },
 }));

@@ -1,15 +1,12 @@
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 import { v4 as createUuid } from 'uuid';
 import { useToast } from '../../components/ToastHost';
 import { saveRecord } from '../../store/records';
 
-/**
- * Writes one exercise session whenever the timer stops: at the end, on exit, and on a pause,
- * since the system may end the app in the background.
- */
-export function useExerciseRecording(kind, { elapsedS, isRunning }) {
+/** Returns a function that stores the seconds done. Every call updates the same exercise session. */
+export function useExerciseRecording(kind) {
   const { t } = useTranslation('home');
   const dispatch = useDispatch();
   const showToast = useToast();
@@ -18,15 +15,9 @@ export function useExerciseRecording(kind, { elapsedS, isRunning }) {
     startedAt: new Date().toISOString(),
   }));
 
-  const saveSession = useEffectEvent(() => {
-    dispatch(saveRecord('exerciseSession', id, { kind, startedAt, secondsDone: elapsedS })).catch(
-      () => showToast(t('player.saveFailed')),
+  return function recordSecondsDone(secondsDone) {
+    dispatch(saveRecord('exerciseSession', id, { kind, startedAt, secondsDone })).catch(() =>
+      showToast(t('player.saveFailed')),
     );
-  });
-
-  useEffect(() => {
-    if (isRunning) {
-      return () => saveSession();
-    }
-  }, [isRunning]);
+  };
 }

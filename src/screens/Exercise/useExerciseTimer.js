@@ -1,5 +1,5 @@
 /* global performance */
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { Easing, ReduceMotion, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useIsForeground } from '../../hooks/useIsForeground';
 
@@ -9,8 +9,9 @@ const TICK_INTERVAL_MS = 100;
 /**
  * Counts up to durationS from mount, and pauses in the background. `elapsedS` is in whole
  * seconds; `animatedElapsedS` is the same time as a continuous shared value.
+ * `onStop` receives the seconds done at the end, on each pause and on unmount.
  */
-export function useExerciseTimer(durationS) {
+export function useExerciseTimer(durationS, onStop) {
   const isForeground = useIsForeground();
   const elapsedMsRef = useRef(0);
   const animatedElapsedS = useSharedValue(0);
@@ -18,6 +19,7 @@ export function useExerciseTimer(durationS) {
   const [isPaused, setIsPaused] = useState(false);
   const isFinished = elapsedS === durationS;
   const isRunning = !isPaused && !isFinished;
+  const handleStop = useEffectEvent(onStop);
 
   if (!isForeground && !isPaused) {
     setIsPaused(true);
@@ -46,6 +48,7 @@ export function useExerciseTimer(durationS) {
       clearInterval(intervalId);
       elapsedMsRef.current = getElapsedMs();
       animatedElapsedS.set(elapsedMsRef.current / MS_PER_SECOND);
+      handleStop(Math.floor(elapsedMsRef.current / MS_PER_SECOND));
     };
   }, [animatedElapsedS, durationS, isRunning]);
 

@@ -34,7 +34,8 @@ export function MotionLock({ children }) {
       return;
     }
     dispatch(confirmParking());
-    if (driveSession) {
+    // The navigator is not mounted while the failure screen is shown.
+    if (driveSession && navigation.isReady()) {
       navigation.dispatch(showDriveReflection(navigation.getRootState(), driveSession.id));
     }
   }

@@ -14,7 +14,11 @@ export function useLocationPermissionRefresh() {
 
   useEffect(() => {
     if (isForeground) {
-      location.getPermissionStatus().then(status => dispatch(locationPermissionRead(status)));
+      // An unknown status would never allow parking, so a failed read counts as unavailable.
+      location
+        .getPermissionStatus()
+        .catch(() => 'unavailable')
+        .then(status => dispatch(locationPermissionRead(status)));
     }
   }, [dispatch, location, isForeground, isOnboarded]);
 }

@@ -49,6 +49,7 @@ export function useMotionDetection(onMoving) {
 
   useEffect(() => {
     if (isForeground && isPermitted) {
+      dispatch(locationServiceChanged(true));
       motionRef.current = createMotionState(Date.now());
       const stopWatch = location.watchSpeed(handleSample, () =>
         dispatch(locationServiceChanged(false)),

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
+import { AppText } from '../../components/AppText';
 import { EmptyState } from '../../components/EmptyState';
 import { ListScreen } from '../../components/Screen/ListScreen';
 import { selectLadder, selectNextDrive } from '../../store/ladderSelectors';
@@ -28,7 +29,8 @@ export function LadderView({ header, isReordering }) {
       header={
         <>
           {header}
-          {ladder.length > 0 ? <LadderProgressCard /> : null}
+          {isReordering ? <AppText color="textSecondary">{t('reorder.help')}</AppText> : null}
+          {ladder.length > 0 && !isReordering ? <LadderProgressCard /> : null}
         </>
       }
       ListEmptyComponent={

@@ -4,7 +4,7 @@ import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { Screen } from '../../components/Screen/Screen';
 
-/** Replaces a screen whose record was deleted while it was open. `type` is step or driveSession. */
+/** Replaces a screen whose record was deleted while it was open. `type` is step, driveSession or route. */
 export function MissingRecordScreen({ type }) {
   const { t } = useTranslation('practice');
   const navigation = useNavigation();

@@ -1,32 +1,24 @@
 import { useNavigation } from '@react-navigation/native';
-import Check from 'lucide-react-native/icons/check';
-import Repeat from 'lucide-react-native/icons/repeat';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
-import { Button } from '../../components/Button';
 import { Hint } from '../../components/Hint';
 import { Screen } from '../../components/Screen/Screen';
-import { WrapRow } from '../../components/WrapRow';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useDateFormats } from '../../hooks/useDateFormats';
 import { returnToHome } from '../../navigation/practiceActions';
 import { saveReflectionDraft, selectReflectionDraft } from '../../store/reflectionDrafts';
 import { addReflection } from '../../store/reflections';
-import { createStylesHook } from '../../theme';
 import { DeleteDriveButton } from './DeleteDriveButton';
+import { OutcomeButtons } from './OutcomeButtons';
 import { ReflectionFields } from './ReflectionFields';
 import { ReflectionHeader } from './ReflectionHeader';
 import { SupportChips } from './SupportChips';
 import { useReflectionForm } from './useReflectionForm';
 
-const OUTCOME_ICONS = { repeat: Repeat, complete: Check };
-const OUTCOME_BUTTON_MIN_WIDTH = 164;
-
 /** @param {{mode: 'afterDrive' | 'skipped' | 'unrecorded', driveSession: object, draftId: string}} props */
 export function NewReflectionForm({ mode, driveSession, draftId }) {
   const { t } = useTranslation('drive');
-  const styles = useStyles();
   const dispatch = useDispatch();
   const navigation = useNavigation();
   const { formatDay } = useDateFormats();
@@ -60,17 +52,7 @@ export function NewReflectionForm({ mode, driveSession, draftId }) {
         <>
           <Hint message={form.hint} />
           {saving.error || draftError ? <Hint message={t('common:errors.saveFailed')} /> : null}
-          <WrapRow>
-            {Object.entries(OUTCOME_ICONS).map(([outcome, icon]) => (
-              <Button
-                key={outcome}
-                icon={icon}
-                label={t(`reflection.outcomes.${outcome}`)}
-                onPress={() => saving.run(outcome)}
-                style={styles.outcome}
-              />
-            ))}
-          </WrapRow>
+          <OutcomeButtons onChoose={saving.run} />
         </>
       }
     >
@@ -93,8 +75,3 @@ export function NewReflectionForm({ mode, driveSession, draftId }) {
     </Screen>
   );
 }
-
-// The two outcomes have the same width, so that neither looks like the better one.
-const useStyles = createStylesHook(({ fontScale }) => ({
-  outcome: { flexGrow: 1, flexShrink: 1, flexBasis: OUTCOME_BUTTON_MIN_WIDTH * fontScale },
-}));

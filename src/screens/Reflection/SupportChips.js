@@ -7,33 +7,44 @@ import { resumeDriveSession } from '../../store/driveSessions';
 import { selectIsDriveSessionOpen } from '../../store/driveSlice';
 import { useSupportActions } from '../Drive/useSupportActions';
 import { useMotionLockEffect } from '../MotionLock/useMotionLockEffect';
+import { usePairLayout } from './usePairLayout';
+
+const MIN_WIDTH_FOR_ICONS = 360;
 
 /** What someone who has just pulled over may need before a rating. */
 export function SupportChips({ driveSession }) {
-  const supportActions = useSupportActions();
-
-  return (
-    <WrapRow>
-      {Object.values(supportActions).map(({ icon, label, onPress }) => (
-        <Chip key={label} icon={icon} label={label} onPress={onPress} />
-      ))}
-      {driveSession.movingStartedAt ? <KeepDrivingChip driveSessionId={driveSession.id} /> : null}
-    </WrapRow>
-  );
-}
-
-// Driving off without pressing the chip resumes the session too.
-function KeepDrivingChip({ driveSessionId }) {
   const { t } = useTranslation('drive');
   const dispatch = useDispatch();
   const isSessionOpen = useSelector(selectIsDriveSessionOpen);
+  const supportActions = Object.values(useSupportActions());
+  const { controlStyle, hasIcons } = usePairLayout(MIN_WIDTH_FOR_ICONS);
+  // Driving off without pressing "Keep driving" resumes the session too.
   useMotionLockEffect(handleResume);
+  const hasMoved = Boolean(driveSession.movingStartedAt);
+  const resumeAction = {
+    icon: Navigation,
+    label: t('reflection.keepDriving'),
+    onPress: handleResume,
+  };
+  const actions = hasMoved ? [...supportActions, resumeAction] : supportActions;
 
   function handleResume() {
-    if (!isSessionOpen) {
-      dispatch(resumeDriveSession(driveSessionId));
+    if (hasMoved && !isSessionOpen) {
+      dispatch(resumeDriveSession(driveSession.id));
     }
   }
 
-  return <Chip icon={Navigation} label={t('reflection.keepDriving')} onPress={handleResume} />;
+  return (
+    <WrapRow>
+      {actions.map(({ icon, label, onPress }) => (
+        <Chip
+          key={label}
+          icon={hasIcons ? icon : null}
+          label={label}
+          onPress={onPress}
+          style={controlStyle}
+        />
+      ))}
+    </WrapRow>
+  );
 }

@@ -17,7 +17,10 @@ export function SmallerStepSheet({ step, onClose }) {
   const navigation = useNavigation();
 
   function handleChoose(variant) {
-    const title = t(`smaller.${variant}.stepTitle`, { title: step.title });
+    const prefix = t(`smaller.${variant}.prefix`);
+    const title = step.title.startsWith(prefix)
+      ? step.title.replace(prefix, t(`smaller.${variant}.repeatedPrefix`))
+      : prefix + step.title;
     onClose();
     navigation.navigate('StepEditor', {
       initialFields: createSmallerStep(step, title),

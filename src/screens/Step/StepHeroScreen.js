@@ -5,6 +5,8 @@ import { HeroScreen } from '../../components/Screen/HeroScreen';
 import { Tag } from '../../components/Tag';
 import { WrapRow } from '../../components/WrapRow';
 
+const MAX_DISPLAY_TITLE_LENGTH = 36;
+
 /** A screen headed by a step's landscape, `statusTag`, situation, level and title. */
 export function StepHeroScreen({ step, statusTag, backKind, footer, children }) {
   const { t } = useTranslation('practice');
@@ -20,7 +22,10 @@ export function StepHeroScreen({ step, statusTag, backKind, footer, children }) 
         {statusTag}
         <Tag label={t('step.situationAndLevel', { situation, level: step.level })} />
       </WrapRow>
-      <AppText role="heading" variant="display">
+      <AppText
+        role="heading"
+        variant={step.title.length > MAX_DISPLAY_TITLE_LENGTH ? 'title' : 'display'}
+      >
         {step.title}
       </AppText>
       {children}
