@@ -1,6 +1,6 @@
 import { useSelector } from 'react-redux';
 import { selectStepById } from '../store/selectors';
-import { DeletedRecordScreen } from './Routes/DeletedRecordScreen';
+import { MissingRecordScreen } from './Practice/MissingRecordScreen';
 import { SavedRouteCard } from './Routes/SavedRouteCard';
 import { useAttachRoute } from './Routes/useAttachRoute';
 import { SavedRouteList } from './SavedRoutes/SavedRouteList';
@@ -11,7 +11,7 @@ export function AttachSavedRouteScreen({ navigation, route: { params } }) {
   const { requestAttach, moveSheet } = useAttachRoute(navigation.goBack);
 
   if (!step) {
-    return <DeletedRecordScreen recordType="step" />;
+    return <MissingRecordScreen type="step" />;
   }
   return (
     <>

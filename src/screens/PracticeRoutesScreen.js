@@ -1,8 +1,8 @@
 import { useSelector } from 'react-redux';
 import { getPracticeSituation } from '../domain/routeFeatures';
 import { selectStepById } from '../store/selectors';
+import { MissingRecordScreen } from './Practice/MissingRecordScreen';
 import { LoopSearch } from './PracticeRoutes/LoopSearch';
-import { DeletedRecordScreen } from './Routes/DeletedRecordScreen';
 
 /** Finds loops for the step `stepId`, or through `targetFeature` of a previewed route. */
 export function PracticeRoutesScreen({ route: { params } }) {
@@ -20,6 +20,6 @@ export function PracticeRoutesScreen({ route: { params } }) {
   return step ? (
     <LoopSearch situation={step.situation} step={step} />
   ) : (
-    <DeletedRecordScreen recordType="step" />
+    <MissingRecordScreen type="step" />
   );
 }

@@ -15,6 +15,7 @@ export function RouteOptionsScreen({ navigation, route: { params } }) {
   return (
     <MapScreen
       map={<RouteMap route={selectedRoute} options={routes} onSelectOption={selectRoute} />}
+      mapRatio={0.37}
       mapActions={
         <AvoidanceButton
           route={selectedRoute}

@@ -157,7 +157,7 @@ describe('avoid options', () => {
     await pressControl('checkbox', 'Bridges');
     await pressControl('checkbox', 'Merges');
     await pressControl('switch', /Short ones are fine/);
-    await pressControl('radio', '35 mph');
+    await pressControl('radio', '35');
     await pressButton('Done');
 
     await compareRoutes();

@@ -1,7 +1,7 @@
 import { useSelector } from 'react-redux';
 import { selectRouteById, selectStepById } from '../store/selectors';
+import { MissingRecordScreen } from './Practice/MissingRecordScreen';
 import { RoutePreview } from './RoutePreview/RoutePreview';
-import { DeletedRecordScreen } from './Routes/DeletedRecordScreen';
 
 /**
  * Previews the saved route `routeId`, or the search result `route`.
@@ -11,9 +11,5 @@ export function RoutePreviewScreen({ route: { params } }) {
   const route = useSelector(state => params.route ?? selectRouteById(state, params.routeId));
   const step = useSelector(state => selectStepById(state, params.stepId));
 
-  return route ? (
-    <RoutePreview route={route} step={step} />
-  ) : (
-    <DeletedRecordScreen recordType="route" />
-  );
+  return route ? <RoutePreview route={route} step={step} /> : <MissingRecordScreen type="route" />;
 }

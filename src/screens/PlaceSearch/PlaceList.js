@@ -17,7 +17,7 @@ export function PlaceList({ places, onChoose }) {
           <ListRow
             key={index}
             icon={MapPin}
-            tone={isApproximate ? 'notice' : 'accent'}
+            tone={isApproximate ? 'neutral' : 'accent'}
             title={name}
             subtitle={joinFacts([
               isApproximate && t(`places.precision.${place.matchPrecision}`),

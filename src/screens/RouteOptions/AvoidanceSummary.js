@@ -25,7 +25,11 @@ export function AvoidanceSummary({
   }
   return (
     <AppText variant="caption" color="textSecondary" style={styles.summary}>
-      {t('avoidance.summary', { names: names.join(', ').toLowerCase() })}
+      {t('avoidance.summary', {
+        count: names.length,
+        names: names.slice(0, -1).join(', ').toLowerCase(),
+        lastName: names.at(-1).toLowerCase(),
+      })}
     </AppText>
   );
 }

@@ -19,6 +19,7 @@ import { PreviewLinks } from './PreviewLinks';
 import { PreviewRow } from './PreviewRow';
 import { RowActions } from './RowActions';
 import { useRowFilter } from './useRowFilter';
+import { useScrollToRow } from './useScrollToRow';
 
 export function RoutePreview({ route, step }) {
   const { t } = useTranslation('routes');
@@ -33,6 +34,7 @@ export function RoutePreview({ route, step }) {
   const [selectedRowId, setSelectedRowId] = useState(null);
   const [editedNote, setEditedNote] = useState(null);
   const selectedRow = [longestStretch, ...rows].find(row => row?.id === selectedRowId);
+  const scrollProps = useScrollToRow(visibleRows.indexOf(selectedRow));
   const footer = <RouteFooter route={route} step={step} onAttached={() => navigation.pop(2)} />;
 
   function handleToggleRow({ id }) {
@@ -98,6 +100,7 @@ export function RoutePreview({ route, step }) {
         )}
         listFooter={step ? null : <PreviewLinks route={route} />}
         footer={isLargeText ? null : footer}
+        {...scrollProps}
       />
       {editedNote ? (
         <NoteSheet

@@ -1,14 +1,18 @@
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { Chip } from '../../components/Chip';
 import { GroupLabel } from '../../components/GroupLabel';
+import { SegmentedControl } from '../../components/SegmentedControl';
 import { SwitchRow } from '../../components/SwitchRow';
 import { WrapRow } from '../../components/WrapRow';
 import { SHORT_STRUCTURE_LENGTH_M, toggleAvoidedFeature } from '../../domain/avoidance';
 import { AVOIDABLE_FEATURES, isStructure } from '../../domain/routeFeatures';
-import { listTopSpeedsKph } from '../../domain/units';
+import { convertSpeed, listTopSpeedsKph } from '../../domain/units';
 import { useUnitFormats } from '../../hooks/useUnitFormats';
 import { createStylesHook } from '../../theme';
 import { FEATURE_ICONS } from './featureIcons';
+
+const ANY_SPEED = 'any';
 
 export function AvoidedFeatureChip({ type, avoidance, onChange }) {
   const { t } = useTranslation('routes');
@@ -27,7 +31,15 @@ export function AvoidedFeatureChip({ type, avoidance, onChange }) {
 export function AvoidanceFields({ avoidance, onChange }) {
   const { t } = useTranslation('routes');
   const styles = useStyles();
-  const { unitSystem, formatLength, formatSpeed } = useUnitFormats();
+  const { unitSystem, formatLength } = useUnitFormats();
+  const speedLabel = t('avoidance.topSpeed', { unit: t(`units.${unitSystem.speedUnitName}`) });
+  const speedOptions = [
+    { value: ANY_SPEED, label: t('avoidance.anySpeed') },
+    ...listTopSpeedsKph(unitSystem).map(value => ({
+      value,
+      label: convertSpeed(value, unitSystem).value,
+    })),
+  ];
 
   function handleAllowShortChange(isOn) {
     onChange({ ...avoidance, minAvoidedLengthM: isOn ? SHORT_STRUCTURE_LENGTH_M : undefined });
@@ -51,23 +63,22 @@ export function AvoidanceFields({ avoidance, onChange }) {
           style={styles.switchRow}
         />
       ) : null}
-      <GroupLabel title={t('avoidance.topSpeed')} />
-      <WrapRow role="radiogroup" aria-label={t('avoidance.topSpeed')} style={styles.speeds}>
-        {[undefined, ...listTopSpeedsKph(unitSystem)].map(maxSpeedKph => (
-          <Chip
-            key={String(maxSpeedKph)}
-            role="radio"
-            label={maxSpeedKph ? formatSpeed(maxSpeedKph) : t('avoidance.anySpeed')}
-            isSelected={maxSpeedKph === avoidance.maxSpeedKph}
-            onPress={() => onChange({ ...avoidance, maxSpeedKph })}
-          />
-        ))}
-      </WrapRow>
+      <View style={styles.speeds}>
+        <GroupLabel title={speedLabel} />
+        <SegmentedControl
+          label={speedLabel}
+          options={speedOptions}
+          value={avoidance.maxSpeedKph ?? ANY_SPEED}
+          onChange={value =>
+            onChange({ ...avoidance, maxSpeedKph: value === ANY_SPEED ? undefined : value })
+          }
+        />
+      </View>
     </>
   );
 }
 
 const useStyles = createStylesHook(({ spacing }) => ({
   switchRow: { paddingHorizontal: 0, paddingBottom: 0 },
-  speeds: { marginBottom: spacing.xs },
+  speeds: { gap: spacing.xs, marginBottom: spacing.xs },
 }));

@@ -4,15 +4,23 @@ import { BackButton } from '../../components/Screen/BackButton';
 import { useScreenStyles } from '../../components/Screen/useScreenStyles';
 import { createStylesHook, useTheme } from '../../theme';
 
-const MAP_HEIGHT_RATIO = 0.36;
 const MIN_PANEL_HEIGHT = 400;
 const MIN_MAP_HEIGHT = 150;
 
 /**
- * A fixed `map` above a virtualised list. `mapActions` float opposite the back button. `footer` is
- * fixed, except that with large text it scrolls, as on other screens. The rest goes to FlatList.
+ * A fixed `map`, whose share of the window height is `mapRatio`, above a virtualised list.
+ * `mapActions` float opposite the back button. `footer` is fixed, except that with large text it
+ * scrolls, as on other screens. The rest goes to FlatList.
  */
-export function MapScreen({ map, mapActions, header, listFooter, footer, ...listProps }) {
+export function MapScreen({
+  map,
+  mapRatio = 0.31,
+  mapActions,
+  header,
+  listFooter,
+  footer,
+  ...listProps
+}) {
   const styles = useStyles();
   const screenStyles = useScreenStyles();
   const { isLargeText, radii } = useTheme();
@@ -20,7 +28,7 @@ export function MapScreen({ map, mapActions, header, listFooter, footer, ...list
   const { height } = useWindowDimensions();
   const mapHeight = Math.max(
     MIN_MAP_HEIGHT,
-    Math.min(Math.round(height * MAP_HEIGHT_RATIO), height - MIN_PANEL_HEIGHT),
+    Math.min(Math.round(height * mapRatio), height - MIN_PANEL_HEIGHT),
   );
 
   return (

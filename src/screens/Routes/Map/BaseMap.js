@@ -11,12 +11,13 @@ import { createStylesHook, useTheme } from '../../../theme';
 import { PlainMapView } from './PlainMapView';
 
 const ATTRIBUTION_URL = 'https://www.openstreetmap.org/copyright';
+const SIDE_PADDING = 52;
 
 /** The street map, or a plain background without a key or a connection, with the data's credit. */
 export function BaseMap(mapProps) {
   const { t } = useTranslation('routes');
   const styles = useStyles();
-  const { colorScheme, radii, sizes } = useTheme();
+  const { colorScheme, radii } = useTheme();
   const { MapView, config } = useServices();
   const insets = useSafeAreaInsets();
   const isOnline = useIsOnline();
@@ -26,11 +27,11 @@ export function BaseMap(mapProps) {
   const padding = useMemo(
     () => ({
       top: insets.top,
-      right: sizes.minTouchTarget,
+      right: SIDE_PADDING,
       bottom: radii.sheet,
-      left: sizes.minTouchTarget,
+      left: SIDE_PADDING,
     }),
-    [insets.top, radii, sizes],
+    [insets.top, radii],
   );
 
   return (
