@@ -5,7 +5,6 @@ import (
 	"context"
 	"errors"
 	"fmt"
-	"slices"
 
 	"github.com/paulmach/orb"
 
@@ -64,11 +63,26 @@ func BuildGraph(ctx context.Context, path string, options Options) (*roadgraph.G
 		}
 		runStep()
 	}
-	if !slices.ContainsFunc(graph.Edges, func(edge roadgraph.Edge) bool { return edge.Component != 0 }) {
+	var hasRoads bool
+	if graph.Bounds, hasRoads = getRoadBounds(graph); !hasRoads {
 		return nil, fmt.Errorf("read map file %s: %w", path, ErrNoRoads)
 	}
-	graph.Bounds = orb.MultiPoint(graph.Points).Bound()
 	return graph, nil
+}
+
+// getRoadBounds covers the roads where a route can start. A ferry may run far beyond them.
+func getRoadBounds(graph *roadgraph.Graph) (bounds orb.Bound, hasRoads bool) {
+	for segment := range roadgraph.SegmentID(len(graph.Segments)) {
+		if !graph.IsStoppable(segment) {
+			continue
+		}
+		segmentBounds := graph.GetGeometry(segment).Bound()
+		if hasRoads {
+			segmentBounds = bounds.Union(segmentBounds)
+		}
+		bounds, hasRoads = segmentBounds, true
+	}
+	return bounds, hasRoads
 }
 
 func (b *builder) getWay(segment roadgraph.SegmentID) *roadWay {
