@@ -1,35 +1,40 @@
 package routing
 
 import (
-	"context"
 	"errors"
 
 	"layby/internal/roadgraph"
 )
 
-// findStrictTrip returns the best trip, and preferences that forbid every avoided feature it lacks.
+// findStrictTrip returns the best trip, and forbids to later searches every avoided feature that it lacks.
 //
 // The trip with the least total exposure may use an avoidable feature to shorten an unavoidable one.
 // So when it has several, each is forbidden in turn, and stays forbidden if a trip still exists.
-func (router *Router) findStrictTrip(ctx context.Context, waypoints []Waypoint, preferences Preferences) (trip, Preferences, error) {
-	excluded := preferences.getExcluded()
-	best, err := router.findTrip(ctx, waypoints, preferences, infiniteCost)
+func (t *tripSearch) findStrictTrip() (trip, error) {
+	router, excluded := t.router, t.preferences.getExcluded()
+	best, err := t.findCheapest(infiniteCost)
 	if err != nil || excluded == 0 {
-		return best, preferences, err
+		return best, err
 	}
-	used := router.getExcludedFeatures(best, preferences)
+	used := router.getExcludedFeatures(best, t.preferences)
 	for feature := range excluded.All {
 		if !used.HasAny(feature) || used == feature {
 			continue
 		}
-		stricter, err := router.findTrip(ctx, waypoints, preferences.withForbidden(excluded&^used|feature), infiniteCost)
+		stricter, err := router.findTrip(t.ctx, t.waypoints, t.preferences.withForbidden(excluded&^used|feature), infiniteCost)
 		if err == nil {
-			best, used = stricter, router.getExcludedFeatures(stricter, preferences)
+			best, used = stricter, router.getExcludedFeatures(stricter, t.preferences)
 		} else if !errors.Is(err, ErrNoRoute) {
-			return nil, preferences, err
+			return nil, err
 		}
 	}
-	return best, preferences.withForbidden(excluded &^ used), nil
+
+	t.preferences = t.preferences.withForbidden(excluded &^ used)
+	if hasForbiddenLabels := used != 0 && used != excluded; hasForbiddenLabels {
+		t.fromOrigin.release()
+		t.fromOrigin = t.startLegSearch(t.waypoints[0].toSources(), 0)
+	}
+	return best, nil
 }
 
 // getExcludedFeatures returns the features of legs that preferences avoid or forbid.

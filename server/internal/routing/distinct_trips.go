@@ -2,7 +2,6 @@ package routing
 
 import (
 	"cmp"
-	"context"
 	"iter"
 	"slices"
 
@@ -30,28 +29,23 @@ type tripSelection struct {
 // addDistinctTrips appends trips on other roads to trips, up to maxRouteCount. It varies one leg of
 // the best trip at a time, longest first. A variation that is too small to make a distinct trip by
 // itself stays in place while the next leg is varied.
-func (router *Router) addDistinctTrips(ctx context.Context, trips []trip, waypoints []Waypoint, preferences Preferences) []trip {
-	if len(trips) == maxRouteCount {
-		return trips
-	}
-	selection := tripSelection{router: router}
+func (t *tripSearch) addDistinctTrips(trips []trip) []trip {
+	selection := tripSelection{router: t.router}
 	for _, legs := range trips {
 		selection.add(legs)
 	}
 	base := trips[0]
 	for _, legIndex := range sortLegsByDuration(base) {
-		start, end := Waypoint{base[legIndex].getStart()}, Waypoint{base[legIndex].getEnd()}
-		if legIndex == 0 {
-			start = waypoints[0]
+		if len(selection.trips) == maxRouteCount {
+			break
 		}
+		end := Waypoint{base[legIndex].getEnd()}
 		if legIndex == len(base)-1 {
-			end = waypoints[len(base)]
+			end = t.waypoints[len(base)]
 		}
-		if len(selection.trips) < maxRouteCount {
-			plateaus := router.startPlateauSearch(ctx, start, end, preferences, base[legIndex].cost)
-			base = selection.addLegVariations(base, legIndex, plateaus)
-			plateaus.release()
-		}
+		t.useLegSearch(Waypoint{base[legIndex].getStart()}.toSources(), legIndex, func(forward *search) {
+			base = selection.addLegVariations(base, legIndex, newPlateauSearch(forward, end, base[legIndex].cost))
+		})
 	}
 	return selection.trips
 }

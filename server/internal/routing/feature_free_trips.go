@@ -1,10 +1,6 @@
 package routing
 
-import (
-	"context"
-
-	"layby/internal/roadgraph"
-)
+import "layby/internal/roadgraph"
 
 // maxFeatureFreeStretch is the longest duration, relative to the best trip's, at which a trip is
 // offered for lacking highways or bridges.
@@ -12,8 +8,9 @@ const maxFeatureFreeStretch = 2
 
 // addFeatureFreeTrips returns best, then a trip without highways if best has one, then a trip without
 // bridges, and if possible without highways too, unless one of the first two is such a trip already.
-func (router *Router) addFeatureFreeTrips(ctx context.Context, best trip, waypoints []Waypoint, preferences Preferences) []trip {
+func (t *tripSearch) addFeatureFreeTrips(best trip) []trip {
 	const highway, bridge = roadgraph.Highway, roadgraph.Bridge
+	router, preferences := t.router, t.preferences
 	hasFeature := func(legs trip, feature roadgraph.FeatureSet) bool {
 		return router.getExcludedFeatures(legs, preferences.withForbidden(feature)).HasAny(feature)
 	}
@@ -21,7 +18,7 @@ func (router *Router) addFeatureFreeTrips(ctx context.Context, best trip, waypoi
 		if unavoidable := preferences.Avoided &^ preferences.Forbidden; unavoidable.HasAny(features) {
 			return nil, false
 		}
-		legs, err := router.findTrip(ctx, waypoints, preferences.withForbidden(features), best.getCost().scaleDuration(maxFeatureFreeStretch))
+		legs, err := router.findTrip(t.ctx, t.waypoints, preferences.withForbidden(features), best.getCost().scaleDuration(maxFeatureFreeStretch))
 		return legs, err == nil
 	}
 

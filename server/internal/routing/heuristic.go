@@ -1,32 +1,62 @@
 package routing
 
 import (
-	"cmp"
 	"slices"
 
 	"layby/internal/roadgraph"
 )
 
-// Each further bound tightens the estimate but costs a memory read for every edge reached.
-const activeBoundCount = 4
-
 // heuristic gives a lower bound on the cost that remains between an edge and a search's target. The
 // zero value estimates 0, which makes the search Dijkstra's algorithm.
 type heuristic struct {
+	target Waypoint
 	bounds []landmarkBound
 	// oppositeLabels, if set, are the labels of a search from the target, and are the estimate.
 	oppositeLabels []label
 }
 
-// landmarkBound is a potential with its value at the target.
+// landmarkBound is a landmark table with the row of the target.
 type landmarkBound struct {
-	potential
-	// targetValue is one less than the true value, to make up for the rounding of both.
-	targetValue int32
+	*landmarkTable
+	target landmarkRow
 }
 
-func (bound *landmarkBound) estimateCost(edge roadgraph.EdgeID) Cost {
-	return Cost(bound.targetValue-int32(bound.values[edge])) * Cost(bound.unit)
+// setTarget directs a Forward search at target.
+func (s *search) setTarget(target Waypoint) {
+	if !slices.Equal(s.heuristic.target, target) {
+		s.setHeuristic(s.router.newLandmarkHeuristic(target, s.model.preferences))
+	}
+}
+
+// newLandmarkHeuristic uses the tables of the features that preferences exclude, or else the default table.
+func (router *Router) newLandmarkHeuristic(target Waypoint, preferences Preferences) heuristic {
+	fullyExcluded := preferences.getExcluded()
+	if preferences.MinAvoidedLengthM > 0 {
+		fullyExcluded &^= structures
+	}
+	var bounds []landmarkBound
+	for _, table := range router.landmarkTables {
+		if table.forbidden.HasAny(fullyExcluded) {
+			bounds = append(bounds, newLandmarkBound(table, target))
+		}
+	}
+	if bounds == nil {
+		bounds = append(bounds, newLandmarkBound(router.landmarkTables[0], target))
+	}
+	return heuristic{target: target, bounds: bounds}
+}
+
+// newLandmarkBound takes, for each landmark, the position of target that gives the lowest estimate.
+func newLandmarkBound(table *landmarkTable, target Waypoint) landmarkBound {
+	row := table.rows[target[0].Edge]
+	for _, position := range target[1:] {
+		other := &table.rows[position.Edge]
+		for index := range landmarkCount {
+			row[Forward][index] = min(row[Forward][index], other[Forward][index])
+			row[Backward][index] = max(row[Backward][index], other[Backward][index])
+		}
+	}
+	return landmarkBound{table, row}
 }
 
 func (h *heuristic) estimateCost(edge roadgraph.EdgeID) Cost {
@@ -40,27 +70,15 @@ func (h *heuristic) estimateCost(edge roadgraph.EdgeID) Cost {
 	return estimate
 }
 
-// selectLandmarks returns the heuristic made of the valid bounds that are tightest at start.
-func (router *Router) selectLandmarks(start roadgraph.EdgeID, target Waypoint, preferences Preferences) heuristic {
-	fullyExcluded := preferences.getExcluded()
-	if preferences.MinAvoidedLengthM > 0 {
-		fullyExcluded &^= structures
+// estimateCost applies the triangle inequality to each landmark L: the drive from edge to the target
+// takes at least d(L, target) - d(L, edge), and at least d(edge, L) - d(target, L).
+func (bound *landmarkBound) estimateCost(edge roadgraph.EdgeID) Cost {
+	row, target := &bound.rows[edge], &bound.target
+	var fromLandmark, toLandmark Cost
+	for index := range landmarkCount {
+		fromLandmark = max(fromLandmark, Cost(target[Forward][index])-Cost(row[Forward][index]))
+		toLandmark = max(toLandmark, Cost(row[Backward][index])-Cost(target[Backward][index]))
 	}
-	var bounds []landmarkBound
-	for _, set := range router.landmarkSets {
-		if set.forbidden&^fullyExcluded != 0 {
-			continue
-		}
-		for _, candidate := range set.potentials {
-			targetValue := uint16(maxPotential)
-			for _, position := range target {
-				targetValue = min(targetValue, candidate.values[position.Edge])
-			}
-			bounds = append(bounds, landmarkBound{candidate, int32(targetValue) - 1})
-		}
-	}
-	slices.SortFunc(bounds, func(first, second landmarkBound) int {
-		return cmp.Compare(second.estimateCost(start), first.estimateCost(start))
-	})
-	return heuristic{bounds: bounds[:min(len(bounds), activeBoundCount)]}
+	// A difference of two rounded entries can be one unit too high.
+	return (max(fromLandmark, toLandmark) - 1) * Cost(bound.unit)
 }

@@ -3,99 +3,104 @@ package routing
 import (
 	"context"
 	"math"
-	"runtime"
 	"slices"
+	"sync"
 
 	"github.com/paulmach/orb/geo"
-	"golang.org/x/sync/errgroup"
 
 	"layby/internal/roadgraph"
 )
 
 const (
 	landmarkCount = 16
-	maxPotential  = math.MaxUint16
-	// Real durations use only part of the range, so an edge that a landmark cannot reach looks further
-	// away than any detour worth offering.
-	maxReachablePotential = maxPotential / 4
+	// unreachable is the table entry of an edge that has no path from or to a landmark.
+	unreachable = math.MaxUint16
+	// Real durations use only part of the range, so that unreachable exceeds any detour worth offering.
+	maxReachable = unreachable / 4
 )
 
-// potential assigns each edge a value such that a drive from edge a to edge b takes at least
-// values[b] - values[a] units. By the triangle inequality, the durations from a landmark have this
-// property, and so do the negated durations to it.
-type potential struct {
-	values []uint16
-	unit   roadgraph.Duration
-}
+// landmarkRow holds the durations between one edge and each landmark, indexed by Direction: Forward
+// is from the landmark to the edge. It fills one cache line.
+type landmarkRow [2][landmarkCount]uint16
 
-// landmarkSet holds potentials measured in the graph without the features in forbidden. They bound
+// landmarkTable holds durations measured in the graph without the features in forbidden. They bound
 // the cost of any search that avoids or forbids those features.
-type landmarkSet struct {
-	forbidden  roadgraph.FeatureSet
-	potentials []potential
+type landmarkTable struct {
+	forbidden roadgraph.FeatureSet
+	// rows is indexed by EdgeID. Its entries are multiples of unit, rounded down.
+	rows []landmarkRow
+	unit roadgraph.Duration
 }
 
-// buildLandmarkSets measures each landmark for the three cost functions that every request uses.
-func (router *Router) buildLandmarkSets() []landmarkSet {
-	var sets []landmarkSet
-	var group errgroup.Group
-	group.SetLimit(runtime.GOMAXPROCS(0))
-	landmarks := selectLandmarkEdges(router.graph)
-	for _, forbidden := range []roadgraph.FeatureSet{0, roadgraph.Highway, roadgraph.Bridge} {
-		isOnMap := slices.ContainsFunc(router.graph.Roads, func(road roadgraph.Road) bool { return road.Features.HasAny(forbidden) })
-		if forbidden != 0 && !isOnMap {
-			continue
-		}
-		potentials := make([]potential, 2*len(landmarks))
-		for index := range potentials {
-			group.Go(func() error {
-				potentials[index] = router.measurePotential(landmarks[index/2], Direction(index%2), forbidden)
-				return nil
-			})
-		}
-		sets = append(sets, landmarkSet{forbidden, potentials})
-	}
-	_ = group.Wait() // No task returns an error.
-	return sets
-}
-
-// selectLandmarkEdges divides the map into equal sectors around its centre and returns the outermost
-// public edge of each. A landmark bounds best the routes that lead towards it or away from it.
-func selectLandmarkEdges(graph *roadgraph.Graph) []roadgraph.EdgeID {
-	const noEdge = -1
-	landmarks := slices.Repeat([]roadgraph.EdgeID{noEdge}, landmarkCount)
-	var distancesM [landmarkCount]float64
-	center := graph.Bounds.Center()
-	for edge := range roadgraph.EdgeID(len(graph.Edges)) {
-		if graph.Edges[edge].IsAccessOnly || !graph.IsStoppable(graph.Edges[edge].Segment) {
-			continue
-		}
-		point := graph.GetPointAt(edge, 0)
-		sector := int((geo.Bearing(center, point)+180)/360*landmarkCount) % landmarkCount
-		if distanceM := geo.Distance(center, point); distanceM > distancesM[sector] {
-			landmarks[sector], distancesM[sector] = edge, distanceM
+// buildLandmarkTables builds a table for each of the three cost functions that every request uses.
+func (router *Router) buildLandmarkTables() []*landmarkTable {
+	landmarks := selectLandmarks(router.graph)
+	tables := []*landmarkTable{router.buildLandmarkTable(landmarks, 0)}
+	for feature := range (roadgraph.Highway | roadgraph.Bridge).All {
+		if slices.ContainsFunc(router.graph.Roads, func(road roadgraph.Road) bool { return road.Features.HasAny(feature) }) {
+			tables = append(tables, router.buildLandmarkTable(landmarks, feature))
 		}
 	}
-	return slices.DeleteFunc(landmarks, func(edge roadgraph.EdgeID) bool { return edge == noEdge })
+	return tables
 }
 
-func (router *Router) measurePotential(landmark roadgraph.EdgeID, direction Direction, forbidden roadgraph.FeatureSet) potential {
+// selectLandmarks spreads landmarks over the public network, each as far as possible from the map's
+// centre and from the ones before it.
+func selectLandmarks(graph *roadgraph.Graph) (landmarks [landmarkCount]roadgraph.EdgeID) {
+	distancesM := slices.Repeat([]float64{math.Inf(1)}, len(graph.Edges))
+	previous := graph.Bounds.Center()
+	for index := range landmarks {
+		farthestM := 0.0
+		for edge := range roadgraph.EdgeID(len(graph.Edges)) {
+			distancesM[edge] = min(distancesM[edge], geo.Distance(previous, graph.GetPointAt(edge, 0)))
+			if distancesM[edge] > farthestM && !graph.Edges[edge].IsAccessOnly && graph.IsStoppable(graph.Edges[edge].Segment) {
+				landmarks[index], farthestM = edge, distancesM[edge]
+			}
+		}
+		previous = graph.GetPointAt(landmarks[index], 0)
+	}
+	return landmarks
+}
+
+func (router *Router) buildLandmarkTable(landmarks [landmarkCount]roadgraph.EdgeID, forbidden roadgraph.FeatureSet) *landmarkTable {
+	var columns [2][landmarkCount][]roadgraph.Duration
+	var group sync.WaitGroup
+	for direction := range columns {
+		group.Go(func() {
+			for index, landmark := range landmarks {
+				columns[direction][index] = router.measureDurations(landmark, Direction(direction), forbidden)
+			}
+		})
+	}
+	group.Wait()
+
+	table := &landmarkTable{forbidden: forbidden, rows: make([]landmarkRow, len(router.graph.Edges))}
+	for _, column := range slices.Concat(columns[Forward][:], columns[Backward][:]) {
+		table.unit = max(table.unit, slices.Max(column)/maxReachable+1)
+	}
+	for edge := range table.rows {
+		for direction := range columns {
+			for index, column := range &columns[direction] {
+				table.rows[edge][direction][index] = unreachable
+				if column[edge] >= 0 {
+					table.rows[edge][direction][index] = uint16(column[edge] / table.unit)
+				}
+			}
+		}
+	}
+	return table
+}
+
+// measureDurations returns the duration between landmark and every edge, or -1 where there is no path.
+func (router *Router) measureDurations(landmark roadgraph.EdgeID, direction Direction, forbidden roadgraph.FeatureSet) []roadgraph.Duration {
 	sources := Waypoint{{Edge: landmark}}.toSources()
 	s := router.startSearch(context.Background(), direction, sources, openZones{isAll: true}, Preferences{Forbidden: forbidden})
 	defer s.release()
 	s.settleUpTo(infiniteCost)
 
-	var maxCost Cost
+	durations := slices.Repeat([]roadgraph.Duration{-1}, len(s.labels))
 	for _, edge := range s.reachedEdges {
-		maxCost = max(maxCost, s.labels[edge].cost)
+		durations[edge] = s.labels[edge].cost.Duration()
 	}
-	unit := maxCost/maxReachablePotential + 1
-	values := make([]uint16, len(s.labels))
-	for edge, edgeLabel := range s.labels {
-		values[edge] = uint16(min(edgeLabel.cost/unit, maxPotential))
-		if direction == Backward {
-			values[edge] = maxPotential - values[edge]
-		}
-	}
-	return potential{values, roadgraph.Duration(unit)}
+	return durations
 }

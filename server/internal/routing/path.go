@@ -24,7 +24,7 @@ func (path Path) getEnd() Position {
 // findPathTo continues a Forward search until it knows the cheapest path from its sources to a
 // position of target. It finds none when that path would cost more than limit.
 func (s *search) findPathTo(target Waypoint, limit Cost) (path Path, cost Cost, isFound bool) {
-	s.setHeuristic(s.router.selectLandmarks(s.sources[0].Edge, target, s.model.preferences))
+	s.setTarget(target)
 	path, cost = s.findPathWithinEdge(target)
 	arrivalIndex := -1
 	updateArrival := func(index int) {

@@ -2,7 +2,6 @@ package routing
 
 import (
 	"cmp"
-	"context"
 	"slices"
 
 	"layby/internal/roadgraph"
@@ -29,15 +28,10 @@ type plateauSearch struct {
 	minPlateauDuration roadgraph.Duration
 }
 
-// startPlateauSearch prepares a search for paths that cost bestCost or more. The caller must release it.
-func (router *Router) startPlateauSearch(ctx context.Context, start, end Waypoint, preferences Preferences, bestCost Cost) *plateauSearch {
-	forward := router.startSearch(ctx, Forward, start.toSources(), router.getOpenZones(start[0], end[0]), preferences)
-	forward.setHeuristic(router.selectLandmarks(start[0].Edge, end, preferences))
+// newPlateauSearch prepares a search for paths from forward's sources to end that cost bestCost or more.
+func newPlateauSearch(forward *search, end Waypoint, bestCost Cost) *plateauSearch {
+	forward.setTarget(end)
 	return &plateauSearch{forward, end, bestCost - 1, roadgraph.Duration(minPlateauShare * float64(bestCost.Duration()))}
-}
-
-func (p *plateauSearch) release() {
-	p.forward.release()
 }
 
 // visitNextBand calls visitLeg with each alternative that costs at most limit and is in no earlier

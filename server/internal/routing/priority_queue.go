@@ -23,9 +23,7 @@ func (queue *priorityQueue) pop() queueEntry {
 	top, lastIndex := entries[0], len(entries)-1
 	gap := 0
 	for child := 1; child < lastIndex; child = 2*gap + 1 {
-		if entries[child+1].key < entries[child].key {
-			child++
-		}
+		child += toInt(entries[child+1].key < entries[child].key)
 		entries[gap], gap = entries[child], child
 	}
 	entries.siftUp(gap, entries[lastIndex])
@@ -43,4 +41,12 @@ func (queue priorityQueue) siftUp(gap int, entry queueEntry) {
 		queue[gap], gap = queue[parent], parent
 	}
 	queue[gap] = entry
+}
+
+// toInt compiles to no branch, which matters where the condition is unpredictable.
+func toInt(condition bool) int {
+	if condition {
+		return 1
+	}
+	return 0
 }

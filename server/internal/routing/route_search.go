@@ -32,19 +32,20 @@ func (router *Router) SearchRoutes(ctx context.Context, points []orb.Point, pref
 		}
 	}
 
-	best, preferences, err := router.findStrictTrip(ctx, waypoints, preferences)
+	t := router.startTripSearch(ctx, waypoints, preferences)
+	defer t.release()
+	best, err := t.findStrictTrip()
 	if err != nil {
 		return nil, err
 	}
 	if best.getCost() == 0 {
 		return nil, &WaypointError{lastIndex, ErrTooClose}
 	}
-	trips := router.addFeatureFreeTrips(ctx, best, waypoints, preferences)
-	trips = router.addDistinctTrips(ctx, trips, waypoints, preferences)
+	trips := t.addDistinctTrips(t.addFeatureFreeTrips(best))
 
 	routes := make([]Route, len(trips))
 	for index, legs := range trips {
-		routes[index] = router.describeTrip(ctx, legs, preferences, 0)
+		routes[index] = t.describeTrip(legs, 0)
 	}
 	// A search that the context interrupts finds nothing, so routes may be incomplete.
 	if err := ctx.Err(); err != nil {

@@ -17,7 +17,8 @@ type Router struct {
 	carParks     *carParkIndex
 	// viaSuitabilities is indexed by SegmentID.
 	viaSuitabilities []viaSuitability
-	landmarkSets     []landmarkSet
+	// landmarkTables starts with the table that forbids nothing.
+	landmarkTables []*landmarkTable
 	// searchPool reuses searches, because each holds one label per edge of the graph.
 	searchPool sync.Pool
 }
@@ -34,7 +35,7 @@ func NewRouter(graph *roadgraph.Graph) *Router {
 	var group sync.WaitGroup
 	group.Go(func() { router.carParks = newCarParkIndex(graph, router.segmentIndex) })
 	group.Go(func() { router.viaSuitabilities = rateViaSegments(graph, router.segmentIndex) })
-	router.landmarkSets = router.buildLandmarkSets()
+	router.landmarkTables = router.buildLandmarkTables()
 	group.Wait()
 	return router
 }

@@ -1,7 +1,6 @@
 package routing
 
 import (
-	"context"
 	"math"
 	"slices"
 
@@ -22,28 +21,28 @@ type ViaPoint struct {
 // viaFinder places the via points of one leg. It refers to steps by their index: the first stands for
 // the leg's start, the last for its end, and any other for that step's midpoint.
 type viaFinder struct {
-	ctx    context.Context
-	router *Router
-	steps  []step
-	// At a stop the direction of travel is given. Anywhere else the navigator is free to choose it.
-	startsAtStop, endsAtStop bool
+	*tripSearch
+	leg      leg
+	legIndex int
+	steps    []step
 }
 
 // findViaPoints returns points such that the fastest route through them follows legs.
-func (router *Router) findViaPoints(ctx context.Context, legs trip, steps []step) []ViaPoint {
+func (t *tripSearch) findViaPoints(legs trip, steps []step) []ViaPoint {
 	var points []ViaPoint
 	for index, current := range legs {
-		finder := viaFinder{ctx, router, steps[:len(current.Edges)], index > 0, index < len(legs)-1}
-		for _, stepIndex := range finder.findViaSteps(current) {
+		finder := viaFinder{t, current, index, steps[:len(current.Edges)]}
+		for _, stepIndex := range finder.findViaSteps() {
 			via := finder.steps[stepIndex]
-			points = append(points, ViaPoint{router.graph.GetPointAt(via.edge, 0.5), via.offsetM + via.lengthM/2})
+			points = append(points, ViaPoint{t.router.graph.GetPointAt(via.edge, 0.5), via.offsetM + via.lengthM/2})
 		}
 		steps = steps[len(current.Edges):]
 	}
 	return points
 }
 
-func (finder *viaFinder) findViaSteps(current leg) []int {
+func (finder *viaFinder) findViaSteps() []int {
+	current := finder.leg
 	if current.plateauEnd-current.plateauStart == len(current.Edges) {
 		return nil
 	}
@@ -83,7 +82,7 @@ func (finder *viaFinder) findSkippedStep(from, to int) (via int, isNeeded bool) 
 		return 0, false
 	}
 	section := finder.steps[from : to+1]
-	fastest, err := finder.router.findTrip(finder.ctx, []Waypoint{finder.getWaypoint(from), finder.getWaypoint(to)}, Preferences{}, infiniteCost)
+	fastest, err := finder.findFastest(from, to)
 	if err != nil || slices.EqualFunc(section, fastest[0].Edges, func(current step, edge roadgraph.EdgeID) bool { return current.edge == edge }) {
 		return 0, false
 	}
@@ -131,17 +130,28 @@ func (finder *viaFinder) selectStep(start, end int) (best int, bestSuitability v
 	return best, bestSuitability
 }
 
+// findFastest returns the navigator's path between two steps. It resumes the search from the origin
+// when that is the very search it would start.
+func (finder *viaFinder) findFastest(from, to int) (trip, error) {
+	router, waypoints := finder.router, []Waypoint{finder.getWaypoint(from), finder.getWaypoint(to)}
+	if finder.legIndex == 0 && from == 0 && finder.preferences.getExcluded() == 0 && !router.graph.Edges[finder.steps[to].edge].IsAccessOnly {
+		resumed := tripSearch{ctx: finder.ctx, router: router, waypoints: waypoints, fromOrigin: finder.fromOrigin}
+		return resumed.findCheapest(infiniteCost)
+	}
+	return router.findTrip(finder.ctx, waypoints, Preferences{}, infiniteCost)
+}
+
+// getWaypoint fixes the direction of travel only at a stop. Elsewhere the navigator is free to choose it.
 func (finder *viaFinder) getWaypoint(index int) Waypoint {
-	current, graph := finder.steps[index], finder.router.graph
-	fraction, isStop := 0.5, false
+	position, isStop := Position{finder.steps[index].edge, 0.5}, false
 	switch index {
 	case 0:
-		fraction, isStop = current.startFraction, finder.startsAtStop
+		position, isStop = finder.leg.getStart(), finder.legIndex > 0
 	case len(finder.steps) - 1:
-		fraction, isStop = current.endFraction, finder.endsAtStop
+		position, isStop = finder.leg.getEnd(), finder.legIndex+2 < len(finder.waypoints)
 	}
 	if isStop {
-		return Waypoint{{current.edge, fraction}}
+		return Waypoint{position}
 	}
-	return finder.router.newWaypoint(graph.Edges[current.edge].Segment, graph.ConvertFraction(current.edge, fraction))
+	return finder.router.getUndirected(position)
 }

@@ -60,6 +60,11 @@ func (router *Router) newWaypoint(segmentID roadgraph.SegmentID, fraction float6
 	return waypoint
 }
 
+// getUndirected returns the point at position, in every direction of its road.
+func (router *Router) getUndirected(position Position) Waypoint {
+	return router.newWaypoint(router.graph.Edges[position.Edge].Segment, router.graph.ConvertFraction(position.Edge, position.Fraction))
+}
+
 func (waypoint Waypoint) toSources() []source {
 	sources := make([]source, len(waypoint))
 	for index, position := range waypoint {
@@ -74,8 +79,8 @@ type openZones struct {
 	isAll      bool
 }
 
-func (router *Router) getOpenZones(start, end Position) openZones {
-	return openZones{start: router.graph.GetSegment(start.Edge).AccessZone, end: router.graph.GetSegment(end.Edge).AccessZone}
+func (router *Router) getOpenZones(start, end Waypoint) openZones {
+	return openZones{start: router.graph.GetSegment(start[0].Edge).AccessZone, end: router.graph.GetSegment(end[0].Edge).AccessZone}
 }
 
 func (zones openZones) hasEdge(graph *roadgraph.Graph, edge roadgraph.EdgeID) bool {
