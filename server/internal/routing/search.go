@@ -2,6 +2,7 @@ package routing
 
 import (
 	"context"
+	"math"
 	"slices"
 
 	"layby/internal/roadgraph"
@@ -33,8 +34,10 @@ type search struct {
 	model     costModel
 	sources   []source
 	openZones openZones
-	heuristic heuristic
-	queue     priorityQueue
+	// maxDuration discards slower paths, even where they have less exposure.
+	maxDuration roadgraph.Duration
+	heuristic   heuristic
+	queue       priorityQueue
 	// labels is indexed by EdgeID. reachedEdges lists those whose cost is not infiniteCost.
 	labels       []label
 	reachedEdges []roadgraph.EdgeID
@@ -49,7 +52,7 @@ func newSearch(router *Router) *search {
 func (router *Router) startSearch(ctx context.Context, direction Direction, sources []source, zones openZones, preferences Preferences) *search {
 	s := router.searchPool.Get().(*search)
 	s.ctx, s.direction, s.sources, s.openZones = ctx, direction, sources, zones
-	s.model = newCostModel(router.graph, preferences)
+	s.model, s.maxDuration = newCostModel(router.graph, preferences), math.MaxInt32
 	for _, from := range sources {
 		s.addSource(from)
 	}
@@ -133,7 +136,7 @@ func (s *search) relaxArcs(edge roadgraph.EdgeID) {
 // improveLabel stores candidate and queues edge, if candidate costs less than the edge's label.
 func (s *search) improveLabel(edge roadgraph.EdgeID, candidate label) {
 	current := &s.labels[edge]
-	if candidate.cost >= current.cost {
+	if candidate.cost >= current.cost || candidate.cost.Duration() > s.maxDuration {
 		return
 	}
 	if current.cost == infiniteCost {

@@ -17,13 +17,9 @@ type Tree struct {
 // The caller must Release the tree. The only error is the context's.
 func (router *Router) BuildTree(ctx context.Context, root Waypoint, direction Direction, preferences Preferences, maxDuration roadgraph.Duration) (*Tree, error) {
 	s := router.startSearch(ctx, direction, root.toSources(), router.getOpenZones(root, root), preferences)
+	s.maxDuration = maxDuration
 	tree := &Tree{search: s}
 	for edge, isFound := s.settleNext(infiniteCost); isFound; edge, isFound = s.settleNext(infiniteCost) {
-		if s.labels[edge].cost.Duration() > maxDuration {
-			// A later path with more exposure may still reach the edge in time.
-			s.labels[edge] = label{cost: infiniteCost}
-			continue
-		}
 		tree.edges = append(tree.edges, edge)
 		s.relaxArcs(edge)
 	}
@@ -47,12 +43,6 @@ func (tree *Tree) Contains(edge roadgraph.EdgeID) bool {
 // GetCost returns the cost between the root and the start of edge. Only a Backward cost includes edge itself.
 func (tree *Tree) GetCost(edge roadgraph.EdgeID) Cost {
 	return tree.search.labels[edge].cost
-}
-
-// GetParent returns the adjacent edge towards the root. When isRoot, parent is the root's own edge,
-// and its entry in the tree, if any, belongs to another path.
-func (tree *Tree) GetParent(edge roadgraph.EdgeID) (parent roadgraph.EdgeID, isRoot bool) {
-	return tree.search.labels[edge].parent, tree.search.labels[edge].isRoot
 }
 
 // GetEdgesTo returns the edges between the root's edge and edge, both included, in driving order.
