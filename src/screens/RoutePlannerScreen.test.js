@@ -1,4 +1,5 @@
 import { act, fireEventAsync, screen } from '@testing-library/react-native';
+import { MOVING_REMINDER, parkCar, simulateSpeed } from '../../dev/testing/driveActions';
 import {
   choosePlace,
   compareRoutes,
@@ -231,4 +232,20 @@ describe('slow and failed searches', () => {
 
     expect(listSearches(services)).toEqual([]);
   });
+});
+
+it('keeps a half-filled planner under the motion lock', async () => {
+  const { services } = await renderPlanner();
+  await choosePlace(/^Start:/, '14 Orchard Lane');
+  await pressControl('checkbox', 'Bridges');
+  await typePlace(/^Destination:/, 'Alderbrook Lib');
+  await simulateSpeed(services, 30, 7);
+  expect(screen.getByText(MOVING_REMINDER)).toBeOnTheScreen();
+
+  await parkCar(services);
+
+  expect(screen.getByLabelText('Address or place')).toHaveDisplayValue('Alderbrook Lib');
+  await pressButton('Back');
+  expect(getButton('Start: 14 Orchard Lane')).toBeOnTheScreen();
+  expect(screen.getByRole('checkbox', { name: 'Bridges' })).toBeChecked();
 });
