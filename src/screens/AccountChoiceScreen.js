@@ -18,6 +18,7 @@ import { useAsyncAction } from '../hooks/useAsyncAction';
 import { hasProgressWithoutBackup, revokeUnlinkedSignIn } from '../store/account';
 import { DataTotals } from './Account/DataTotals';
 import { getErrorMessage } from './Account/errorMessage';
+import { formatEmail } from './Account/formatEmail';
 import { useAccountLinking } from './Account/useAccountLinking';
 
 export function AccountChoiceScreen({ route }) {
@@ -43,12 +44,13 @@ export function AccountChoiceScreen({ route }) {
       <ScreenHeader
         leading={<BackButton kind="close" />}
         title={<AccentedText i18nKey="account:choice.title" />}
-        subtitle={t('choice.subtitle', { email: signIn.email })}
+        subtitle={t('choice.subtitle', { email: formatEmail(signIn.email) })}
       />
       <GroupLabel title={t('choice.onPhone')} />
       <Card>
         <DataTotals />
       </Card>
+      <GroupLabel title={t('choice.options')} />
       <ListGroup>
         <ListRow
           icon={Copy}

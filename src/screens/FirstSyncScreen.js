@@ -13,6 +13,7 @@ import { selectAccountState, selectSyncState } from '../store/accountSelectors';
 import { runSync } from '../store/sync';
 import { ContinueButton } from './Account/ContinueButton';
 import { DataTotals } from './Account/DataTotals';
+import { formatEmail } from './Account/formatEmail';
 import { PullProgress } from './Account/PullProgress';
 import { RestoreOffers } from './Account/RestoreOffers';
 
@@ -23,7 +24,7 @@ export function FirstSyncScreen({ navigation }) {
   const { authSessionId, email, lastSyncAt } = useSelector(selectAccountState);
   const { errorCode, isRunning } = useSelector(selectSyncState);
 
-  const doneMessage = lastSyncAt && t('firstSync.done.subtitle', { email });
+  const doneMessage = lastSyncAt && t('firstSync.done.subtitle', { email: formatEmail(email) });
   useAnnouncement(doneMessage);
 
   if (lastSyncAt) {

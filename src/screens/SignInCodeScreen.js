@@ -13,6 +13,7 @@ import { selectAccountState } from '../store/accountSelectors';
 import { BackupScope } from './Account/BackupScope';
 import { CodeInput } from './Account/CodeInput';
 import { getErrorMessage } from './Account/errorMessage';
+import { formatEmail } from './Account/formatEmail';
 import { ResendCode } from './Account/ResendCode';
 import { useAccountLinking } from './Account/useAccountLinking';
 
@@ -65,7 +66,7 @@ export function SignInCodeScreen({ navigation, route }) {
     <Screen>
       <ScreenHeader
         title={<AccentedText i18nKey="account:code.title" />}
-        subtitle={t('code.subtitle', { email })}
+        subtitle={t('code.subtitle', { email: formatEmail(email) })}
       />
       <CodeInput code={code} isInvalid={Boolean(hint)} onChange={handleChange} />
       <Hint message={hint} />

@@ -1,8 +1,7 @@
-import { AppState } from 'react-native';
-
 import { createFakeServer } from '../../dev/fakeServer/createFakeServer';
 import { SAMPLE_ROUTE, SAMPLE_STEP } from '../../dev/sampleData/sampleRecords';
 import { createSyncedDevice, EMAIL } from '../../dev/testing/headlessDevice';
+import { setAppState } from '../../dev/testing/setAppState';
 import { selectSyncStatus } from './accountSelectors';
 import { startAutoSync } from './autoSync';
 import { selectSteps } from './selectors';
@@ -27,7 +26,6 @@ afterEach(() => stopAutoSync());
 const getCloudLevel = () => server.listRecords(EMAIL, 'progress')[0].data.level;
 const getPhoneLevel = () => phone.select(selectSteps)[0].level;
 const getRequestCount = () => phone.services.network.requests.length;
-const setAppState = appState => AppState.addEventListener.mock.lastCall[1](appState);
 
 async function editOnPhone() {
   await phone.editRecord(SAMPLE_STEP, { level: 3 });
@@ -63,11 +61,11 @@ it('syncs on a live update', async () => {
 });
 
 it('waits for the foreground to fetch a change', async () => {
-  setAppState('background');
+  await setAppState('background');
   await editOnTablet();
   expect(getPhoneLevel()).toBe(2);
 
-  setAppState('active');
+  await setAppState('active');
   await jest.advanceTimersByTimeAsync(10);
 
   expect(getPhoneLevel()).toBe(4);

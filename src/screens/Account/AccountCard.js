@@ -6,6 +6,7 @@ import { useSelector } from 'react-redux';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
 import { selectAccountState } from '../../store/accountSelectors';
+import { formatEmail } from './formatEmail';
 import { useSyncSummary } from './useSyncSummary';
 
 export function AccountCard() {
@@ -19,7 +20,7 @@ export function AccountCard() {
       <ListRow
         icon={icon}
         tone={tone}
-        title={accountId ? email : t('card.link')}
+        title={accountId ? formatEmail(email) : t('card.link')}
         subtitle={text}
         onPress={() => navigation.navigate(accountId ? 'Account' : 'SignIn')}
       />

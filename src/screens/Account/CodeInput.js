@@ -49,7 +49,7 @@ export function CodeInput({ code, isInvalid, onChange }) {
 }
 
 const useStyles = createStylesHook(({ colors, isLargeText, radii, spacing }) => ({
-  cells: { flexDirection: 'row', gap: spacing.xs },
+  cells: { flexDirection: 'row', gap: spacing.xs, marginVertical: spacing.xs },
   cell: {
     flex: 1,
     height: 64,

@@ -18,7 +18,12 @@ export function DataTotals() {
   const totals = Object.entries(counts).filter(([, count]) => count > 0);
 
   if (totals.length === 0) {
-    return <AppText color="textSecondary">{t('totals.empty')}</AppText>;
+    return (
+      <>
+        <AppText variant="title">{t('totals.empty')}</AppText>
+        <AppText color="textSecondary">{t('totals.emptyDetail')}</AppText>
+      </>
+    );
   }
 
   return (
@@ -35,7 +40,7 @@ export function DataTotals() {
   );
 }
 
-const useStyles = createStylesHook(({ spacing }) => ({
-  totals: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
-  total: { flexGrow: 1, alignItems: 'center' },
+const useStyles = createStylesHook(({ fontScale, spacing }) => ({
+  totals: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs },
+  total: { flexGrow: 1, flexBasis: 72 * fontScale, alignItems: 'center' },
 }));

@@ -14,6 +14,7 @@ import { selectAccountState } from '../../store/accountSelectors';
 import { syncNow } from '../../store/sync';
 import { createStylesHook } from '../../theme';
 import { getErrorMessage } from './errorMessage';
+import { formatEmail } from './formatEmail';
 import { useSyncSummary } from './useSyncSummary';
 
 const EXPLAINED_STATUSES = ['signedOut', 'offline', 'failed', 'rejected'];
@@ -35,7 +36,14 @@ export function SyncStatusCard() {
 
   return (
     <Card isFlush>
-      <ListRow accessible icon={icon} tone={tone} title={email} subtitle={text} />
+      <ListRow
+        accessible
+        icon={icon}
+        tone={tone}
+        title={formatEmail(email)}
+        subtitle={text}
+        style={styles.summary}
+      />
       <View style={styles.details}>
         {EXPLAINED_STATUSES.includes(status) ? (
           <AppText color="textSecondary">{t(`statusDetail.${status}`)}</AppText>
@@ -57,5 +65,6 @@ export function SyncStatusCard() {
 }
 
 const useStyles = createStylesHook(({ spacing }) => ({
+  summary: { paddingVertical: spacing.md },
   details: { gap: spacing.sm, paddingHorizontal: spacing.md, paddingBottom: spacing.md },
 }));
