@@ -6,6 +6,22 @@ const VITE_CONFIG = '--config dev/preview/vite.config.mjs';
 // Covers compiling the server with an empty build cache and importing a city's map.
 const STARTUP_TIMEOUT_MS = 600_000;
 
+const DISABLED_CHROMIUM_FEATURES = [
+  // These start a renderer for the address bar of every context, which costs as much as the app.
+  'WebUIOmniboxAimPopup',
+  'WebUIOmniboxPopup',
+  // The switch replaces Playwright's own list, so its entries that matter here are repeated.
+  'AimEnabled',
+  'AvoidUnnecessaryBeforeUnloadCheckSync',
+  'DestroyProfileOnBrowserClose',
+  'LensOverlay',
+  'MediaRouter',
+  'NetworkTimeServiceQuerying',
+  'OptimizationHints',
+  'PaintHolding',
+  'PreconnectToSearch',
+];
+
 export default defineConfig({
   testDir: 'e2e',
   fullyParallel: true,
@@ -17,7 +33,10 @@ export default defineConfig({
     viewport: { width: 390, height: 844 },
     actionTimeout: 30_000,
     screenshot: 'only-on-failure',
-    launchOptions: { executablePath: process.env.CHROMIUM_PATH ?? which.sync('chromium') },
+    launchOptions: {
+      executablePath: process.env.CHROMIUM_PATH ?? which.sync('chromium'),
+      args: [`--disable-features=${DISABLED_CHROMIUM_FEATURES.join()}`],
+    },
   },
   projects: [
     { name: 'tests', testMatch: '*.spec.js' },

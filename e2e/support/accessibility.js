@@ -18,7 +18,11 @@ const CONTROL_ROLES = [
 
 /** Returns one line for each element with a serious or critical axe violation. */
 export async function findAxeViolations(page) {
-  const { violations } = await new AxeBuilder({ page }).analyze();
+  // The app has no frames, and legacy mode saves opening a second page for each analysis.
+  const { violations } = await new AxeBuilder({ page })
+    .setLegacyMode()
+    .options({ resultTypes: ['violations'] })
+    .analyze();
   return violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
     .flatMap(({ id, nodes }) => nodes.map(node => `${id}: ${node.html}\n${node.failureSummary}`));
