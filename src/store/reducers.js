@@ -2,6 +2,7 @@ import { driveSlice } from './driveSlice';
 import { entitiesReducer } from './entitiesReducer';
 import { createKeyValueReducer } from './keyValueReducer';
 import { plannerReducer } from './planner';
+import { reminderSlice } from './reminderSlice';
 import { syncReducer } from './syncSlice';
 import { locationSlice } from './locationSlice';
 
@@ -13,4 +14,5 @@ export const reducers = {
   planner: plannerReducer,
   sync: syncReducer,
   location: locationSlice.reducer,
+  reminders: reminderSlice.reducer,
 };
