@@ -9,7 +9,11 @@ import (
 	"github.com/paulmach/orb"
 
 	"layby/internal/roadgraph"
+	"layby/internal/routing"
 )
+
+// readingShare is the approximate share of the build time that goes to reading the file.
+const readingShare = 0.25
 
 // ErrNoRoads means that a file is valid OSM data but holds nothing to route on.
 var ErrNoRoads = errors.New("file has no connected roads that a car may use")
@@ -18,7 +22,7 @@ var ErrNoRoads = errors.New("file has no connected roads that a car may use")
 type Options struct {
 	// DrivingSide is detected from the direction of the extract's roundabouts when empty.
 	DrivingSide roadgraph.DrivingSide
-	// OnProgress, if set, receives the fraction of the file reading that is done, from 0 to 1.
+	// OnProgress, if set, receives the fraction of the work that is done, from 0 to 1. Calls do not overlap.
 	OnProgress func(fraction float64)
 }
 
@@ -37,7 +41,7 @@ type builder struct {
 // BuildGraph builds the road graph of the .osm.pbf or OSM XML file at path.
 // Its error wraps ErrNoRoads or one of the errors of ScanFile.
 func BuildGraph(ctx context.Context, path string, options Options) (*roadgraph.Graph, error) {
-	source, err := readExtract(ctx, path, options.OnProgress)
+	source, err := readExtract(ctx, path, func(fraction float64) { callIfSet(options.OnProgress, fraction*readingShare) })
 	if err != nil {
 		return nil, err
 	}
@@ -66,6 +70,12 @@ func BuildGraph(ctx context.Context, path string, options Options) (*roadgraph.G
 	var hasRoads bool
 	if graph.Bounds, hasRoads = getRoadBounds(graph); !hasRoads {
 		return nil, fmt.Errorf("read map file %s: %w", path, ErrNoRoads)
+	}
+	graph.Hierarchies, err = routing.BuildHierarchies(ctx, graph, func(fraction float64) {
+		callIfSet(options.OnProgress, readingShare+fraction*(1-readingShare))
+	})
+	if err != nil {
+		return nil, err
 	}
 	return graph, nil
 }

@@ -38,14 +38,14 @@ func readExtract(ctx context.Context, path string, onProgress func(fraction floa
 	_, err := ScanFile(ctx, path, Visitor{
 		OnWay:      source.addWay,
 		OnRelation: source.addRelation,
-		OnProgress: func(fraction float64) { callIfSet(onProgress, fraction/2) },
+		OnProgress: func(fraction float64) { onProgress(fraction / 2) },
 	})
 	if err != nil {
 		return nil, err
 	}
 	source.header, err = ScanFile(ctx, path, Visitor{
 		OnNode:     source.addNode,
-		OnProgress: func(fraction float64) { callIfSet(onProgress, (1+fraction)/2) },
+		OnProgress: func(fraction float64) { onProgress((1 + fraction) / 2) },
 	})
 	return source, err
 }

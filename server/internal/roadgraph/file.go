@@ -10,7 +10,7 @@ import (
 )
 
 // formatVersion changes whenever a field of Graph changes its type or meaning.
-const formatVersion = 1
+const formatVersion = 2
 
 var fileMagic = [8]byte{'L', 'A', 'Y', 'B', 'Y', 'M', 'A', 'P'}
 

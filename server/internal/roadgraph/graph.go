@@ -7,6 +7,8 @@ import (
 	"time"
 
 	"github.com/paulmach/orb"
+
+	"layby/internal/hierarchy"
 )
 
 // Indexes into the slices of a Graph.
@@ -43,6 +45,14 @@ type Graph struct {
 	CarParks []CarPark
 	// ExitNames has an entry, possibly empty, for every junction where an exit leaves a highway.
 	ExitNames map[JunctionID]string
+	// Hierarchies starts with the one that avoids nothing.
+	Hierarchies []CostHierarchy
+}
+
+// CostHierarchy holds the precomputed costs between edges for a search that avoids one feature, or none.
+type CostHierarchy struct {
+	Avoided   FeatureSet
+	Hierarchy *hierarchy.Hierarchy
 }
 
 // Segment is the part of a Road between two consecutive junctions.

@@ -16,6 +16,17 @@ func (graph *Graph) validate() error {
 	if graph.DrivingSide != DrivingSideLeft && graph.DrivingSide != DrivingSideRight {
 		return fmt.Errorf("DrivingSide is %q", graph.DrivingSide)
 	}
+	if len(graph.Hierarchies) == 0 || graph.Hierarchies[0].Avoided != 0 {
+		return errors.New("Hierarchies[0] is missing or avoids a feature")
+	}
+	for index, current := range graph.Hierarchies {
+		if current.Hierarchy == nil {
+			return fmt.Errorf("Hierarchies[%d] is empty", index)
+		}
+		if err := current.Hierarchy.Validate(len(graph.Edges)); err != nil {
+			return fmt.Errorf("Hierarchies[%d]: %w", index, err)
+		}
+	}
 	return errors.Join(
 		validateEach("Roads", graph.Roads, func(road Road) bool { return road.Class < classCount }),
 		validateEach("Points", graph.Points, func(point orb.Point) bool {

@@ -4,6 +4,7 @@ import (
 	"cmp"
 	"math"
 
+	"layby/internal/hierarchy"
 	"layby/internal/roadgraph"
 )
 
@@ -13,9 +14,8 @@ import (
 type Cost int64
 
 const (
-	exposureShift = 32
-	// infiniteCost leaves room for a few additions without overflow.
-	infiniteCost Cost = 1 << 60
+	exposureShift      = 32
+	infiniteCost  Cost = hierarchy.Unreachable
 	// turnExposureM is the exposure of a feature that has no length, such as a merge.
 	turnExposureM = 200
 	// overMaxSpeed lets the speed ceiling be avoided or forbidden like a feature of the graph.

@@ -44,7 +44,9 @@ func (t *tripSearch) addDistinctTrips(trips []trip) []trip {
 			end = t.waypoints[len(base)]
 		}
 		t.useLegSearch(Waypoint{base[legIndex].getStart()}.toSources(), legIndex, func(forward *search) {
-			base = selection.addLegVariations(base, legIndex, newPlateauSearch(forward, end, base[legIndex].cost))
+			plateaus := startPlateauSearch(forward, end, base[legIndex].cost)
+			defer plateaus.release()
+			base = selection.addLegVariations(base, legIndex, plateaus)
 		})
 	}
 	return selection.trips

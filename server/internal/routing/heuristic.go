@@ -3,82 +3,80 @@ package routing
 import (
 	"slices"
 
+	"layby/internal/hierarchy"
 	"layby/internal/roadgraph"
 )
 
-// heuristic gives a lower bound on the cost that remains between an edge and a search's target. The
-// zero value estimates 0, which makes the search Dijkstra's algorithm.
+// heuristic gives a lower bound on the cost that remains between the start of an edge and a search's
+// target. The zero value estimates 0, which makes the search Dijkstra's algorithm.
 type heuristic struct {
 	target Waypoint
-	bounds []landmarkBound
+	// Each query gives the exact cost under a cost function that never exceeds the search's own.
+	queries []*hierarchy.Query
 	// oppositeLabels, if set, are the labels of a search from the target, and are the estimate.
 	oppositeLabels []label
-}
-
-// landmarkBound is a landmark table with the row of the target.
-type landmarkBound struct {
-	*landmarkTable
-	target landmarkRow
-}
-
-// setTarget directs a Forward search at target.
-func (s *search) setTarget(target Waypoint) {
-	if !slices.Equal(s.heuristic.target, target) {
-		s.setHeuristic(s.router.newLandmarkHeuristic(target, s.model.preferences))
-	}
-}
-
-// newLandmarkHeuristic uses the tables of the features that preferences exclude, or else the default table.
-func (router *Router) newLandmarkHeuristic(target Waypoint, preferences Preferences) heuristic {
-	fullyExcluded := preferences.getExcluded()
-	if preferences.MinAvoidedLengthM > 0 {
-		fullyExcluded &^= structures
-	}
-	var bounds []landmarkBound
-	for _, table := range router.landmarkTables {
-		if table.forbidden.HasAny(fullyExcluded) {
-			bounds = append(bounds, newLandmarkBound(table, target))
-		}
-	}
-	if bounds == nil {
-		bounds = append(bounds, newLandmarkBound(router.landmarkTables[0], target))
-	}
-	return heuristic{target: target, bounds: bounds}
-}
-
-// newLandmarkBound takes, for each landmark, the position of target that gives the lowest estimate.
-func newLandmarkBound(table *landmarkTable, target Waypoint) landmarkBound {
-	row := table.rows[target[0].Edge]
-	for _, position := range target[1:] {
-		other := &table.rows[position.Edge]
-		for index := range landmarkCount {
-			row[Forward][index] = min(row[Forward][index], other[Forward][index])
-			row[Backward][index] = max(row[Backward][index], other[Backward][index])
-		}
-	}
-	return landmarkBound{table, row}
 }
 
 func (h *heuristic) estimateCost(edge roadgraph.EdgeID) Cost {
 	if h.oppositeLabels != nil {
 		return h.oppositeLabels[edge].cost
 	}
-	var estimate Cost
-	for index := range h.bounds {
-		estimate = max(estimate, h.bounds[index].estimateCost(edge))
+	var estimate int64
+	for _, query := range h.queries {
+		estimate = max(estimate, query.GetCost(int32(edge)))
 	}
-	return estimate
+	return Cost(estimate)
 }
 
-// estimateCost applies the triangle inequality to each landmark L: the drive from edge to the target
-// takes at least d(L, target) - d(L, edge), and at least d(edge, L) - d(target, L).
-func (bound *landmarkBound) estimateCost(edge roadgraph.EdgeID) Cost {
-	row, target := &bound.rows[edge], &bound.target
-	var fromLandmark, toLandmark Cost
-	for index := range landmarkCount {
-		fromLandmark = max(fromLandmark, Cost(target[Forward][index])-Cost(row[Forward][index]))
-		toLandmark = max(toLandmark, Cost(row[Backward][index])-Cost(target[Backward][index]))
+// setTarget directs a Forward search at target.
+func (s *search) setTarget(target Waypoint) {
+	if slices.Equal(s.heuristic.target, target) {
+		return
 	}
-	// A difference of two rounded entries can be one unit too high.
-	return (max(fromLandmark, toLandmark) - 1) * Cost(bound.unit)
+	arrivals := make([]hierarchy.Arrival, len(target))
+	for index, end := range target {
+		arrivals[index] = hierarchy.Arrival{Vertex: int32(end.Edge), Cost: int64(s.model.getCost(end.Edge, end.Fraction, roadgraph.Turn{}))}
+	}
+	next := heuristic{target: target}
+	for _, selected := range selectHierarchies(s.router.graph, s.model.preferences) {
+		query := s.router.queryPool.Get().(*hierarchy.Query)
+		query.SetTarget(selected.Hierarchy, arrivals)
+		next.queries = append(next.queries, query)
+	}
+	s.setHeuristic(next)
+}
+
+// setHeuristic redirects the search and keeps the labels that it has found.
+func (s *search) setHeuristic(next heuristic) {
+	s.releaseQueries()
+	s.heuristic = next
+	entries := s.queue
+	s.queue = s.queue[:0]
+	for _, entry := range entries {
+		s.enqueueEdge(roadgraph.EdgeID(entry.Vertex))
+	}
+}
+
+func (s *search) releaseQueries() {
+	for _, query := range s.heuristic.queries {
+		s.router.queryPool.Put(query)
+	}
+}
+
+// selectHierarchies returns those of the features that preferences fully exclude, or else the one that avoids nothing.
+func selectHierarchies(graph *roadgraph.Graph, preferences Preferences) []roadgraph.CostHierarchy {
+	fullyExcluded := preferences.getExcluded()
+	if preferences.MinAvoidedLengthM > 0 {
+		fullyExcluded &^= structures
+	}
+	var selected []roadgraph.CostHierarchy
+	for _, candidate := range graph.Hierarchies {
+		if candidate.Avoided.HasAny(fullyExcluded) {
+			selected = append(selected, candidate)
+		}
+	}
+	if selected == nil {
+		return graph.Hierarchies[:1]
+	}
+	return selected
 }

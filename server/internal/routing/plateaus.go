@@ -21,50 +21,52 @@ type plateau struct {
 
 // plateauSearch finds alternatives to one leg, in bands of increasing cost.
 type plateauSearch struct {
-	forward *search
-	end     Waypoint
+	forward, backward *search
 	// searchedCost is the upper end of the last band.
 	searchedCost       Cost
 	minPlateauDuration roadgraph.Duration
 }
 
-// newPlateauSearch prepares a search for paths from forward's sources to end that cost bestCost or more.
-func newPlateauSearch(forward *search, end Waypoint, bestCost Cost) *plateauSearch {
+// startPlateauSearch prepares a search for paths from forward's sources to end that cost bestCost or
+// more. The caller must release it.
+func startPlateauSearch(forward *search, end Waypoint, bestCost Cost) *plateauSearch {
 	forward.setTarget(end)
-	return &plateauSearch{forward, end, bestCost - 1, roadgraph.Duration(minPlateauShare * float64(bestCost.Duration()))}
+	backward := forward.router.startSearch(forward.ctx, Backward, end.toSources(), forward.openZones, forward.model.preferences)
+	return &plateauSearch{forward, backward, bestCost - 1, roadgraph.Duration(minPlateauShare * float64(bestCost.Duration()))}
+}
+
+func (p *plateauSearch) release() {
+	p.backward.release()
 }
 
 // visitNextBand calls visitLeg with each alternative that costs at most limit and is in no earlier
 // band, most natural first, until visitLeg returns false.
 func (p *plateauSearch) visitNextBand(limit Cost, visitLeg func(leg) bool) {
-	forward := p.forward
-	forward.settleUpTo(limit)
+	p.forward.settleUpTo(limit)
 	// With the forward costs as its heuristic, the backward search settles only edges on a path within limit.
-	backward := forward.router.startSearch(forward.ctx, Backward, p.end.toSources(), forward.openZones, forward.model.preferences)
-	defer backward.release()
-	backward.setHeuristic(heuristic{oppositeLabels: forward.labels})
-	backward.settleUpTo(limit)
+	p.backward.setHeuristic(heuristic{oppositeLabels: p.forward.labels})
+	p.backward.settleUpTo(limit)
 
-	plateaus := p.findPlateaus(backward)
+	plateaus := p.findPlateaus()
 	p.searchedCost = limit
 	slices.SortFunc(plateaus, func(first, second plateau) int {
 		return cmp.Compare(first.pathCost-Cost(first.duration), second.pathCost-Cost(second.duration))
 	})
 	for _, current := range plateaus {
-		if !visitLeg(p.buildLeg(backward, current)) {
+		if !visitLeg(p.buildLeg(current)) {
 			return
 		}
 	}
 }
 
-func (p *plateauSearch) findPlateaus(backward *search) []plateau {
-	forwardLabels, backwardLabels := p.forward.labels, backward.labels
+func (p *plateauSearch) findPlateaus() []plateau {
+	forwardLabels, backwardLabels := p.forward.labels, p.backward.labels
 	isInBothTrees := func(from, to roadgraph.EdgeID) bool {
 		return forwardLabels[to].parent == from && !forwardLabels[to].isRoot &&
 			backwardLabels[from].parent == to && !backwardLabels[from].isRoot && backwardLabels[from].isSettled
 	}
 	var plateaus []plateau
-	for _, first := range backward.reachedEdges {
+	for _, first := range p.backward.reachedEdges {
 		pathCost := forwardLabels[first].cost + backwardLabels[first].cost
 		if !backwardLabels[first].isSettled || pathCost <= p.searchedCost || isInBothTrees(forwardLabels[first].parent, first) {
 			continue
@@ -73,7 +75,7 @@ func (p *plateauSearch) findPlateaus(backward *search) []plateau {
 		for isInBothTrees(last, backwardLabels[last].parent) {
 			last = backwardLabels[last].parent
 		}
-		duration := (forwardLabels[last].cost - forwardLabels[first].cost).Duration() + backward.router.graph.Edges[last].Duration
+		duration := (forwardLabels[last].cost - forwardLabels[first].cost).Duration() + p.backward.router.graph.Edges[last].Duration
 		if duration >= p.minPlateauDuration {
 			plateaus = append(plateaus, plateau{first, last, duration, pathCost})
 		}
@@ -81,11 +83,11 @@ func (p *plateauSearch) findPlateaus(backward *search) []plateau {
 	return plateaus
 }
 
-func (p *plateauSearch) buildLeg(backward *search, through plateau) leg {
+func (p *plateauSearch) buildLeg(through plateau) leg {
 	head := p.forward.traceEdges(through.first)
-	edges := append(head, backward.traceEdges(through.first)[1:]...)
+	edges := append(head, p.backward.traceEdges(through.first)[1:]...)
 	alternative := leg{
-		Path: Path{edges, p.forward.getSourceFraction(edges[0]), backward.getSourceFraction(edges[len(edges)-1])},
+		Path: Path{edges, p.forward.getSourceFraction(edges[0]), p.backward.getSourceFraction(edges[len(edges)-1])},
 		cost: through.pathCost,
 	}
 	if p.forward.model.excluded == 0 {

@@ -31,14 +31,11 @@ type Route struct {
 // BuildRoute describes path, which may be a loop. The route lists TrafficSignals among its features
 // only if extraFeatures has it. The only error is the context's.
 func (router *Router) BuildRoute(ctx context.Context, path Path, extraFeatures roadgraph.FeatureSet) (Route, error) {
-	t := router.startTripSearch(ctx, []Waypoint{router.getUndirected(path.getStart()), router.getUndirected(path.getEnd())}, Preferences{})
-	defer t.release()
-	route := t.describeTrip(trip{{Path: path}}, extraFeatures)
+	route := router.describeTrip(ctx, trip{{Path: path}}, Preferences{}, extraFeatures)
 	return route, ctx.Err()
 }
 
-func (t *tripSearch) describeTrip(legs trip, extraFeatures roadgraph.FeatureSet) Route {
-	router, preferences := t.router, t.preferences
+func (router *Router) describeTrip(ctx context.Context, legs trip, preferences Preferences, extraFeatures roadgraph.FeatureSet) Route {
 	steps := router.getSteps(legs)
 	last := steps[len(steps)-1]
 	route := Route{
@@ -47,7 +44,7 @@ func (t *tripSearch) describeTrip(legs trip, extraFeatures roadgraph.FeatureSet)
 		Geometry:     router.getGeometry(steps),
 		MainRoadName: getLongestName(steps, func(road *roadgraph.Road) string { return road.Name }),
 		Features:     router.findFeatures(legs, steps, avoidableFeatures|extraFeatures),
-		ViaPoints:    t.findViaPoints(legs, steps),
+		ViaPoints:    router.findViaPoints(ctx, legs, steps),
 	}
 	model := newCostModel(router.graph, preferences)
 	for _, current := range steps {

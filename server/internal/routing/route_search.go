@@ -45,7 +45,7 @@ func (router *Router) SearchRoutes(ctx context.Context, points []orb.Point, pref
 
 	routes := make([]Route, len(trips))
 	for index, legs := range trips {
-		routes[index] = t.describeTrip(legs, 0)
+		routes[index] = router.describeTrip(ctx, legs, preferences, 0)
 	}
 	// A search that the context interrupts finds nothing, so routes may be incomplete.
 	if err := ctx.Err(); err != nil {

@@ -1,10 +1,11 @@
-// Package routing finds routes in a road graph: edge-based A* with landmarks and a cost function
-// per request, and the plateau method for alternatives.
+// Package routing finds routes in a road graph: edge-based A* with a cost function per request and
+// precomputed costs as its heuristic, and the plateau method for alternatives.
 package routing
 
 import (
 	"sync"
 
+	"layby/internal/hierarchy"
 	"layby/internal/roadgraph"
 )
 
@@ -17,26 +18,22 @@ type Router struct {
 	carParks     *carParkIndex
 	// viaSuitabilities is indexed by SegmentID.
 	viaSuitabilities []viaSuitability
-	// landmarkTables starts with the table that forbids nothing.
-	landmarkTables []*landmarkTable
-	// searchPool reuses searches, because each holds one label per edge of the graph.
-	searchPool sync.Pool
+	// Searches and hierarchy queries are reused, because each holds an entry per edge of the graph.
+	searchPool, queryPool sync.Pool
 }
 
-// NewRouter builds the indexes and landmarks of graph, on every available CPU.
+// NewRouter builds the indexes of graph, which must have its Hierarchies.
 func NewRouter(graph *roadgraph.Graph) *Router {
+	segmentIndex := roadgraph.NewSegmentIndex(graph)
 	router := &Router{
-		graph:        graph,
-		arcs:         [2]adjacency{Forward: newAdjacency(graph, Forward), Backward: newAdjacency(graph, Backward)},
-		segmentIndex: roadgraph.NewSegmentIndex(graph),
+		graph:            graph,
+		arcs:             [2]adjacency{Forward: newAdjacency(graph, Forward), Backward: newAdjacency(graph, Backward)},
+		segmentIndex:     segmentIndex,
+		carParks:         newCarParkIndex(graph, segmentIndex),
+		viaSuitabilities: rateViaSegments(graph, segmentIndex),
 	}
 	router.searchPool.New = func() any { return newSearch(router) }
-
-	var group sync.WaitGroup
-	group.Go(func() { router.carParks = newCarParkIndex(graph, router.segmentIndex) })
-	group.Go(func() { router.viaSuitabilities = rateViaSegments(graph, router.segmentIndex) })
-	router.landmarkTables = router.buildLandmarkTables()
-	group.Wait()
+	router.queryPool.New = func() any { return hierarchy.NewQuery(len(graph.Edges)) }
 	return router
 }
 

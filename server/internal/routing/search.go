@@ -5,6 +5,7 @@ import (
 	"math"
 	"slices"
 
+	"layby/internal/minheap"
 	"layby/internal/roadgraph"
 )
 
@@ -25,8 +26,7 @@ type source struct {
 	cost Cost
 }
 
-// search is a resumable A* search over edges. Its heuristic never overestimates but, being rounded,
-// is not always consistent, so an edge is settled again if its cost improves.
+// search is a resumable A* search over edges.
 type search struct {
 	ctx       context.Context
 	router    *Router
@@ -37,7 +37,7 @@ type search struct {
 	// maxDuration discards slower paths, even where they have less exposure.
 	maxDuration roadgraph.Duration
 	heuristic   heuristic
-	queue       priorityQueue
+	queue       minheap.Heap
 	// labels is indexed by EdgeID. reachedEdges lists those whose cost is not infiniteCost.
 	labels       []label
 	reachedEdges []roadgraph.EdgeID
@@ -76,21 +76,12 @@ func (s *search) addSource(from source) {
 }
 
 func (s *search) release() {
+	s.releaseQueries()
 	for _, edge := range s.reachedEdges {
 		s.labels[edge] = label{cost: infiniteCost}
 	}
 	*s = search{router: s.router, labels: s.labels, reachedEdges: s.reachedEdges[:0], queue: s.queue[:0]}
 	s.router.searchPool.Put(s)
-}
-
-// setHeuristic redirects the search and keeps the labels that it has found.
-func (s *search) setHeuristic(next heuristic) {
-	s.heuristic = next
-	entries := s.queue
-	s.queue = s.queue[:0]
-	for _, entry := range entries {
-		s.queue.push(queueEntry{s.labels[entry.edge].cost + next.estimateCost(entry.edge), entry.edge})
-	}
 }
 
 // settleUpTo makes exact the label of every edge on a path to the target that costs at most limit.
@@ -105,8 +96,8 @@ func (s *search) settleNext(limit Cost) (edge roadgraph.EdgeID, isFound bool) {
 	if s.settledCount%edgesPerContextCheck == 0 && s.ctx.Err() != nil {
 		return 0, false
 	}
-	for len(s.queue) > 0 && s.queue[0].key <= limit {
-		if edge := s.queue.pop().edge; !s.labels[edge].isSettled {
+	for len(s.queue) > 0 && Cost(s.queue[0].Key) <= limit {
+		if edge := roadgraph.EdgeID(s.queue.Pop().Vertex); !s.labels[edge].isSettled {
 			s.labels[edge].isSettled = true
 			s.settledCount++
 			return edge, true
@@ -143,5 +134,9 @@ func (s *search) improveLabel(edge roadgraph.EdgeID, candidate label) {
 		s.reachedEdges = append(s.reachedEdges, edge)
 	}
 	*current = candidate
-	s.queue.push(queueEntry{candidate.cost + s.heuristic.estimateCost(edge), edge})
+	s.enqueueEdge(edge)
+}
+
+func (s *search) enqueueEdge(edge roadgraph.EdgeID) {
+	s.queue.Push(int64(s.labels[edge].cost+s.heuristic.estimateCost(edge)), int32(edge))
 }

@@ -11,7 +11,7 @@ type tripSearch struct {
 	router      *Router
 	waypoints   []Waypoint
 	preferences Preferences
-	// fromOrigin is the first leg's search. Alternatives and via points resume it.
+	// fromOrigin is the first leg's search. The search for alternatives resumes it.
 	fromOrigin *search
 }
 

@@ -1,6 +1,7 @@
 package routing
 
 import (
+	"context"
 	"math"
 	"slices"
 
@@ -21,20 +22,21 @@ type ViaPoint struct {
 // viaFinder places the via points of one leg. It refers to steps by their index: the first stands for
 // the leg's start, the last for its end, and any other for that step's midpoint.
 type viaFinder struct {
-	*tripSearch
-	leg      leg
-	legIndex int
-	steps    []step
+	ctx                      context.Context
+	router                   *Router
+	leg                      leg
+	steps                    []step
+	startsAtStop, endsAtStop bool
 }
 
 // findViaPoints returns points such that the fastest route through them follows legs.
-func (t *tripSearch) findViaPoints(legs trip, steps []step) []ViaPoint {
+func (router *Router) findViaPoints(ctx context.Context, legs trip, steps []step) []ViaPoint {
 	var points []ViaPoint
 	for index, current := range legs {
-		finder := viaFinder{t, current, index, steps[:len(current.Edges)]}
+		finder := viaFinder{ctx, router, current, steps[:len(current.Edges)], index > 0, index < len(legs)-1}
 		for _, stepIndex := range finder.findViaSteps() {
 			via := finder.steps[stepIndex]
-			points = append(points, ViaPoint{t.router.graph.GetPointAt(via.edge, 0.5), via.offsetM + via.lengthM/2})
+			points = append(points, ViaPoint{router.graph.GetPointAt(via.edge, 0.5), via.offsetM + via.lengthM/2})
 		}
 		steps = steps[len(current.Edges):]
 	}
@@ -82,7 +84,7 @@ func (finder *viaFinder) findSkippedStep(from, to int) (via int, isNeeded bool) 
 		return 0, false
 	}
 	section := finder.steps[from : to+1]
-	fastest, err := finder.findFastest(from, to)
+	fastest, err := finder.router.findTrip(finder.ctx, []Waypoint{finder.getWaypoint(from), finder.getWaypoint(to)}, Preferences{}, infiniteCost)
 	if err != nil || slices.EqualFunc(section, fastest[0].Edges, func(current step, edge roadgraph.EdgeID) bool { return current.edge == edge }) {
 		return 0, false
 	}
@@ -130,25 +132,14 @@ func (finder *viaFinder) selectStep(start, end int) (best int, bestSuitability v
 	return best, bestSuitability
 }
 
-// findFastest returns the navigator's path between two steps. It resumes the search from the origin
-// when that is the very search it would start.
-func (finder *viaFinder) findFastest(from, to int) (trip, error) {
-	router, waypoints := finder.router, []Waypoint{finder.getWaypoint(from), finder.getWaypoint(to)}
-	if finder.legIndex == 0 && from == 0 && finder.preferences.getExcluded() == 0 && !router.graph.Edges[finder.steps[to].edge].IsAccessOnly {
-		resumed := tripSearch{ctx: finder.ctx, router: router, waypoints: waypoints, fromOrigin: finder.fromOrigin}
-		return resumed.findCheapest(infiniteCost)
-	}
-	return router.findTrip(finder.ctx, waypoints, Preferences{}, infiniteCost)
-}
-
 // getWaypoint fixes the direction of travel only at a stop. Elsewhere the navigator is free to choose it.
 func (finder *viaFinder) getWaypoint(index int) Waypoint {
 	position, isStop := Position{finder.steps[index].edge, 0.5}, false
 	switch index {
 	case 0:
-		position, isStop = finder.leg.getStart(), finder.legIndex > 0
+		position, isStop = finder.leg.getStart(), finder.startsAtStop
 	case len(finder.steps) - 1:
-		position, isStop = finder.leg.getEnd(), finder.legIndex+2 < len(finder.waypoints)
+		position, isStop = finder.leg.getEnd(), finder.endsAtStop
 	}
 	if isStop {
 		return Waypoint{position}
