@@ -54,7 +54,8 @@ func BuildDrawing(ctx context.Context, path string) (*Drawing, error) {
 	var roadLines orb.MultiLineString
 	for _, feature := range collection.Features {
 		tags, _ := feature.Properties["tags"].(map[string]string)
-		isArea := feature.Geometry.Dimensions() == 2
+		// A closed coastline surrounds land.
+		isArea := feature.Geometry.Dimensions() == 2 && tags["natural"] != "coastline"
 		for _, line := range listLines(feature.Geometry) {
 			switch layer := getLayer(tags); layer {
 			case layerWater:

@@ -16,7 +16,7 @@ type district struct {
 var districts = []district{
 	{
 		west: "Orchard Road", east: "Elm Avenue", south: "Meadow Road", north: "Mill Street",
-		rowNames:    []string{"Cider Lane", "Orchard Lane", "Pippin Lane", "Blossom Lane"},
+		rowNames:    []string{"Orchard Lane", "Cider Lane", "Pippin Lane", "Blossom Lane"},
 		columnNames: []string{"Russet Way", "Quince Way", "Damson Way"},
 		parkName:    "Orchard Green", parkBlocks: image.Rect(2, 2, 3, 3),
 	},

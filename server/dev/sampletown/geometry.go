@@ -83,6 +83,10 @@ func sliceLine(line orb.LineString, startM, endM float64) orb.LineString {
 			part = append(part, line[index])
 		}
 	}
+	if endM > offsetM-1 {
+		// Other ways join at the last vertex, and interpolation would miss it by a rounding error.
+		return append(part, line[len(line)-1])
+	}
 	return append(part, getPointAt(line, endM, 0))
 }
 

@@ -25,7 +25,7 @@ func (t *town) addMotorway() {
 }
 
 func (t *town) addCarriageway(line orb.LineString) {
-	t.addWay(line, tagMap{"highway": "motorway", "name": "Route 9", "oneway": "yes", "lanes": "2", "maxspeed": "55 mph"})
+	t.addWay(line, tagMap{"highway": "motorway", "name": "Route 9", "oneway": "yes", "lanes": "2", "maxspeed": "65 mph"})
 	t.tagSection(
 		findIntersections(line, buildRiverLine())[0], 480,
 		tagMap{"bridge": "yes", "layer": "1", "bridge:name": "Alder Narrows bridge", "toll": "yes"},
@@ -50,7 +50,7 @@ func (t *town) addRamps(carriageway orb.LineString, roadName string, exitNumber 
 			terminal,
 		})
 	}
-	rampTags := tagMap{"highway": "motorway_link", "oneway": "yes", "lanes": "1", "maxspeed": "35 mph"}
+	rampTags := tagMap{"highway": "motorway_link", "oneway": "yes", "lanes": "1", "maxspeed": "45 mph"}
 	exitRamp := buildRamp(-rampLengthM)
 	t.addWay(exitRamp, mergeTags(rampTags, tagMap{"destination": roadName}))
 	t.addNode(exitRamp[0], tagMap{"highway": "motorway_junction", "ref": strconv.Itoa(exitNumber)})

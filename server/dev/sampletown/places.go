@@ -25,7 +25,7 @@ type landmark struct {
 }
 
 var landmarks = []landmark{
-	{"Alderbrook Library", "amenity", "library", "Quarry Road", 0.82, -1, true},
+	{"Alderbrook Library", "amenity", "library", "Quarry Road", 0.66, -1, true},
 	{"Alderbrook Town Hall", "amenity", "townhall", "Court Street", 0.5, 1, false},
 	{"Alderbrook Station", "railway", "station", "Station Road", 0.42, -1, true},
 	{"Alderbrook Medical Center", "amenity", "hospital", "Highland Avenue", 0.2, 1, true},

@@ -1,0 +1,102 @@
+package practice
+
+import (
+	"slices"
+
+	"layby/internal/roadgraph"
+	"layby/internal/routing"
+)
+
+const (
+	maxLoopCount = 3
+	// A shorter bridge is usually a culvert, which a driver does not notice.
+	minBridgeLengthM  = 30
+	minHighwayLengthM = 500
+	highwayFeatures   = roadgraph.Highway | roadgraph.Merge
+)
+
+// Situation is a value of Situation in openapi.yaml. Those without a constant get quiet streets.
+type Situation string
+
+const (
+	SituationBridges           Situation = "bridges"
+	SituationHighways          Situation = "highways"
+	SituationMerging           Situation = "merging"
+	SituationBusyIntersections Situation = "busyIntersections"
+	SituationParking           Situation = "parking"
+	SituationNight             Situation = "night"
+)
+
+// goal says what some of a request's loops must contain.
+type goal struct {
+	// feature is 0 for a loop on quiet streets.
+	feature   roadgraph.FeatureSet
+	loopCount int
+	roads     roadProfile
+	// listPassages may return passages that outbound does not reach.
+	listPassages func(outbound *routing.Tree) []passage
+}
+
+// listGoals leaves out a goal whose feature is nowhere on the map.
+func (s *search) listGoals(request Request) []goal {
+	if request.Target != nil {
+		return s.listTargetGoals(*request.Target)
+	}
+	switch request.Situation {
+	case SituationBridges:
+		return s.listFeatureGoals(roadgraph.Bridge)
+	case SituationHighways:
+		return s.listFeatureGoals(roadgraph.Highway)
+	case SituationMerging:
+		return s.listFeatureGoals(roadgraph.Merge)
+	case SituationBusyIntersections:
+		return s.listFeatureGoals(roadgraph.TrafficSignals, roadgraph.Roundabout, roadgraph.CrossTrafficTurn)
+	case SituationParking:
+		return listFixedGoals(roadgraph.Parking, s.listCarParkPassages(s.listPracticeCarParks(request.Origin)))
+	case SituationNight:
+		return []goal{{loopCount: maxLoopCount, roads: litRoads, listPassages: s.listQuietPassages}}
+	default:
+		return []goal{{loopCount: maxLoopCount, roads: quietRoads, listPassages: s.listQuietPassages}}
+	}
+}
+
+// listFeatureGoals shares maxLoopCount among features.
+func (s *search) listFeatureGoals(features ...roadgraph.FeatureSet) []goal {
+	var goals []goal
+	for _, feature := range features {
+		isMapped := slices.ContainsFunc(s.graph.Roads, func(road roadgraph.Road) bool { return road.Features.HasAny(feature) }) ||
+			slices.ContainsFunc(s.graph.Turns, func(turn roadgraph.Turn) bool { return turn.Features.HasAny(feature) })
+		if !isMapped {
+			continue
+		}
+		goals = append(goals, goal{feature, maxLoopCount / len(features), ordinaryRoads, func(outbound *routing.Tree) []passage {
+			passages := s.findPassages(feature, slices.Concat(s.listOriginEdges(), outbound.Edges()))
+			return slices.DeleteFunc(passages, func(p passage) bool { return !s.isWorthPractising(feature, p) })
+		}})
+	}
+	return goals
+}
+
+func listFixedGoals(feature roadgraph.FeatureSet, passages []passage) []goal {
+	if len(passages) == 0 {
+		return nil
+	}
+	return []goal{{feature, maxLoopCount, ordinaryRoads, func(*routing.Tree) []passage { return passages }}}
+}
+
+func (s *search) isWorthPractising(feature roadgraph.FeatureSet, p passage) bool {
+	road := s.graph.GetRoad(p.edges[1])
+	if feature == roadgraph.Bridge {
+		isLongEnough := s.graph.GetSegment(p.edges[1]).StructureLengthM >= minBridgeLengthM && p.lengthM >= minBridgeLengthM
+		return isLongEnough && road.Class != roadgraph.ClassService && !road.Features.HasAny(roadgraph.Highway)
+	}
+	return road.Class != roadgraph.ClassService && s.graph.GetRoad(p.edges[0]).Class != roadgraph.ClassService
+}
+
+func (s *search) listOriginEdges() []roadgraph.EdgeID {
+	var edges []roadgraph.EdgeID
+	for _, position := range s.origin {
+		edges = append(edges, position.Edge)
+	}
+	return edges
+}

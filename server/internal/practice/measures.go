@@ -1,0 +1,66 @@
+package practice
+
+import (
+	"layby/internal/roadgraph"
+)
+
+const (
+	confiningFeatures = roadgraph.Highway | roadgraph.Bridge | roadgraph.Tunnel | roadgraph.Toll | roadgraph.Ferry
+	junctionFeatures  = roadgraph.Merge | roadgraph.Roundabout | roadgraph.CrossTrafficTurn
+	fearedFeatures    = confiningFeatures | junctionFeatures
+
+	// Exposure is in metres: the length driven on confining features, plus these for entering a feature.
+	junctionExposureM  = 100
+	confiningExposureM = 300
+	uTurnExposureM     = 150
+)
+
+// measures describe a run of edges up to the start of its last edge, so that adjoining runs add up.
+type measures struct {
+	durationS, lengthM, penaltyS float64
+	exposureM, confinedM         float64
+	roadChangeCount              int
+}
+
+func (p *planner) addMeasures(m measures, edges []roadgraph.EdgeID) measures {
+	for index := 1; index < len(edges); index++ {
+		edge, next := edges[index-1], edges[index]
+		road, nextRoad, turn := p.graph.GetRoad(edge), p.graph.GetRoad(next), p.graph.GetTurn(edge, next)
+		lengthM := float64(p.graph.GetSegment(edge).LengthM)
+		m.lengthM += lengthM
+		m.durationS += (p.graph.Edges[edge].Duration + turn.Duration).Seconds()
+		m.penaltyS += p.goal.roads.getRatio(road) * p.graph.Edges[edge].Duration.Seconds()
+		if road.Features.HasAny(confiningFeatures) {
+			m.exposureM += lengthM
+			m.confinedM += lengthM
+		}
+		switch entered := turn.Features | nextRoad.Features&^road.Features; {
+		case entered.HasAny(confiningFeatures):
+			m.exposureM += confiningExposureM
+		case entered.HasAny(junctionFeatures):
+			m.exposureM += junctionExposureM
+		case isUTurn(p.graph, edge, next) && !p.graph.Edges[edge].IsAccessOnly:
+			m.exposureM += uTurnExposureM
+		}
+		if road != nextRoad && (road.Name != nextRoad.Name || road.Name == "") {
+			m.roadChangeCount++
+		}
+	}
+	return m
+}
+
+// addPartialEdge adds share of edge, which may be negative, to the duration and length.
+func (p *planner) addPartialEdge(m measures, edge roadgraph.EdgeID, share float64) measures {
+	m.durationS += share * p.graph.Edges[edge].Duration.Seconds()
+	m.lengthM += share * float64(p.graph.GetSegment(edge).LengthM)
+	return m
+}
+
+func (p *planner) measureFromOrigin(edges []roadgraph.EdgeID) measures {
+	return p.addMeasures(p.addPartialEdge(measures{}, edges[0], -p.getOriginFraction(edges[0])), edges)
+}
+
+func (p *planner) addMeasuresToOrigin(m measures, edges []roadgraph.EdgeID) measures {
+	last := edges[len(edges)-1]
+	return p.addPartialEdge(p.addMeasures(m, edges), last, p.getOriginFraction(last))
+}
