@@ -2,7 +2,6 @@ package practice
 
 import (
 	"cmp"
-	"math"
 	"slices"
 
 	"layby/internal/roadgraph"
