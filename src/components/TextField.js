@@ -38,6 +38,7 @@ export function TextField({
         allowFontScaling={false}
         keyboardAppearance={colorScheme}
         multiline={multiline}
+        scrollEnabled={!multiline}
         placeholderTextColor={colors.textSecondary}
         value={value}
         onFocus={() => setIsFocused(true)}
