@@ -9,6 +9,8 @@ import (
 	"os"
 	"time"
 
+	"github.com/redis/go-redis/v9"
+
 	"layby/internal/app"
 	"layby/internal/config"
 	"layby/internal/database"
@@ -30,6 +32,7 @@ func runServe(ctx context.Context, args []string) (err error) {
 	defer func() { err = errors.Join(err, database.Close(db)) }()
 
 	logger := slog.New(slog.NewJSONHandler(os.Stdout, nil))
+	redis.SetLogger(redisLogger{logger})
 	server, err := app.New(ctx, app.Options{Settings: settings, DB: db, Logger: logger, RateLimits: httpapi.DefaultRateLimits(), Now: time.Now})
 	if err != nil {
 		return err
@@ -40,4 +43,13 @@ func runServe(ctx context.Context, args []string) (err error) {
 	}
 	logger.Info("listening", "address", listener.Addr().String())
 	return server.Serve(ctx, listener)
+}
+
+// redisLogger keeps go-redis from writing plain text between the JSON log lines.
+type redisLogger struct {
+	logger *slog.Logger
+}
+
+func (l redisLogger) Printf(ctx context.Context, format string, args ...any) {
+	l.logger.WarnContext(ctx, fmt.Sprintf(format, args...))
 }
