@@ -44,6 +44,10 @@ func checkAvailability(phases []phase, samples []sample) error {
 }
 
 func (p phase) permitsFailure(entry sample) bool {
+	// A killed replica may have counted a code request that the client then repeats on the other.
+	if p.isOutage() && entry.operation == requestCodeOperation && entry.status == http.StatusTooManyRequests {
+		return true
+	}
 	return entry.status == http.StatusServiceUnavailable && slices.Contains(p.fault.affectedOperations, entry.operation) &&
 		(p.isOutage() || entry.end.Sub(p.start) < maxRecoveryDuration)
 }
