@@ -81,7 +81,7 @@ func writeRecordArray(writer *bufio.Writer, snapshot syncstore.Snapshot, collect
 	encoder := json.NewEncoder(writer)
 	separator := ""
 	writer.WriteString("[")
-	err := snapshot.VisitRecords(collection, func(record syncstore.Record) error {
+	err := snapshot.VisitRecords(collection, func(record syncstore.EncodedRecord) error {
 		writer.WriteString(separator)
 		separator = ","
 		return encoder.Encode(record)

@@ -63,7 +63,9 @@ func NewRouter(handler *Handler, options RouterOptions) (http.Handler, error) {
 			Level:     gzip.BestSpeed,
 			MinLength: minCompressedBytes,
 			// Only progress records are both large and repetitive.
-			Skipper: func(c echo.Context) bool { return c.Path() != "/sync/progress" && c.Path() != "/export" },
+			Skipper: func(c echo.Context) bool {
+				return c.Request().Method != http.MethodGet || (c.Path() != "/sync/progress" && c.Path() != "/export")
+			},
 		}),
 	)
 	api.RegisterHandlers(router, api.NewStrictHandler(handler, nil))

@@ -8,8 +8,7 @@ import (
 )
 
 func (h *Handler) PullProgress(ctx context.Context, request api.PullProgressRequestObject) (api.PullProgressResponseObject, error) {
-	result, err := h.pullRecords(ctx, getProgressScope(ctx), request.Params.Cursor)
-	return api.PullProgress200JSONResponse{PullJSONResponse: result}, err
+	return h.pullRecords(ctx, getProgressScope(ctx), request.Params.Cursor)
 }
 
 func (h *Handler) PushProgress(ctx context.Context, request api.PushProgressRequestObject) (api.PushProgressResponseObject, error) {
@@ -18,8 +17,7 @@ func (h *Handler) PushProgress(ctx context.Context, request api.PushProgressRequ
 }
 
 func (h *Handler) PullRoutes(ctx context.Context, request api.PullRoutesRequestObject) (api.PullRoutesResponseObject, error) {
-	result, err := h.pullRecords(ctx, getRoutesScope(ctx, request.Params.KeyID), request.Params.Cursor)
-	return api.PullRoutes200JSONResponse{PullJSONResponse: result}, err
+	return h.pullRecords(ctx, getRoutesScope(ctx, request.Params.KeyID), request.Params.Cursor)
 }
 
 func (h *Handler) PushRoutes(ctx context.Context, request api.PushRoutesRequestObject) (api.PushRoutesResponseObject, error) {
@@ -48,24 +46,12 @@ func getRoutesScope(ctx context.Context, keyID string) syncstore.Scope {
 	return syncstore.Scope{AccountID: getSession(ctx).AccountID, Collection: syncstore.Routes, RouteKeyID: keyID}
 }
 
-func (h *Handler) pullRecords(ctx context.Context, scope syncstore.Scope, cursor *string) (api.PullJSONResponse, error) {
+func (h *Handler) pullRecords(ctx context.Context, scope syncstore.Scope, cursor *string) (pullResponse, error) {
 	if cursor == nil {
 		cursor = new("")
 	}
 	page, err := h.Records.Pull(ctx, scope, *cursor)
-	if err != nil {
-		return api.PullJSONResponse{}, err
-	}
-	records := make([]api.SyncRecord, len(page.Records))
-	for index, record := range page.Records {
-		records[index] = api.SyncRecord(record)
-	}
-	return api.PullJSONResponse{
-		Records:        records,
-		Cursor:         page.Cursor,
-		HasMore:        page.RemainingCount > 0,
-		RemainingCount: int(page.RemainingCount),
-	}, nil
+	return pullResponse(page), err
 }
 
 func (h *Handler) pushRecords(ctx context.Context, scope syncstore.Scope, requestRecords []api.SyncRecord) (api.PushJSONResponse, error) {

@@ -63,6 +63,18 @@ func TestTombstoneRemovesTheBlob(t *testing.T) {
 	assert.Empty(t, server.ListAccountFiles(t, phone))
 }
 
+func TestTruncatedBlobDoesNotBlockTheOtherRoutes(t *testing.T) {
+	t.Parallel()
+	server, phone, routes := startWithRoutes(t)
+	routes.PushRecords(t, samplerecords.NewRoute("truncated"))
+	require.NoError(t, os.Truncate(server.ListAccountFiles(t, phone)[0], 5))
+	intactRoute := samplerecords.NewRoute("intact")
+
+	routes.PushRecords(t, intactRoute)
+
+	assert.Equal(t, []api.SyncRecord{intactRoute}, routes.PullAll(t).Records)
+}
+
 func TestLargeRoutesAreSplitAcrossPages(t *testing.T) {
 	t.Parallel()
 	_, _, routes := startWithRoutes(t)

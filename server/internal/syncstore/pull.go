@@ -14,11 +14,12 @@ const (
 	pageByteThreshold = 2 << 20
 )
 
-// Page is a run of records in revision order.
+// Page is the PullResult of openapi.yaml.
 type Page struct {
-	Records        []Record
-	Cursor         string
-	RemainingCount int64
+	Records        []EncodedRecord `json:"records"`
+	Cursor         string          `json:"cursor"`
+	HasMore        bool            `json:"hasMore"`
+	RemainingCount int64           `json:"remainingCount"`
 }
 
 // Pull returns the first page of records changed after cursor, which is empty on the first pull.
@@ -41,6 +42,7 @@ func (s *Store) Pull(ctx context.Context, scope Scope, cursor string) (Page, err
 				return fmt.Errorf("count remaining records: %w", err)
 			}
 		}
+		page.HasMore = page.RemainingCount > 0
 		page.Cursor, err = s.issueCursor(tx, scope, endRevision)
 		return err
 	})
@@ -48,15 +50,15 @@ func (s *Store) Pull(ctx context.Context, scope Scope, cursor string) (Page, err
 }
 
 // readPage returns startRevision as endRevision when no row follows it.
-func (s *Store) readPage(tx *gorm.DB, scope Scope, startRevision int64) (records []Record, endRevision int64, err error) {
+func (s *Store) readPage(tx *gorm.DB, scope Scope, startRevision int64) (records []EncodedRecord, endRevision int64, err error) {
 	var rows []recordRow
 	if err := selectRowsAfter(tx, scope, startRevision).Order("revision").Limit(maxPageRecordCount).Find(&rows).Error; err != nil {
 		return nil, 0, fmt.Errorf("load changed records: %w", err)
 	}
-	endRevision = startRevision
+	records, endRevision = make([]EncodedRecord, 0, len(rows)), startRevision
 	byteCount := 0
 	for _, row := range rows {
-		record, isPresent, err := s.decodeRow(row)
+		record, isPresent, err := s.readRecord(row)
 		if err != nil {
 			return nil, 0, err
 		}

@@ -58,7 +58,7 @@ func (b *pushBatch) applyRecord(incoming Record) (RejectionCode, error) {
 	if isStored {
 		addedRecordCount = 0
 		var err error
-		if stored, _, err = b.store.decodeRow(storedRow); err != nil {
+		if stored, err = b.store.decodeRow(storedRow); err != nil {
 			return accepted, err
 		}
 	}

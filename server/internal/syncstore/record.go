@@ -1,15 +1,28 @@
 package syncstore
 
-import "maps"
+import (
+	"encoding/json"
+	"maps"
+)
 
 // Record is a SyncRecord of openapi.yaml.
 type Record struct {
-	Data    map[string]any `json:"data"`
-	Deleted bool           `json:"deleted"`
-	ID      string         `json:"id"`
-	Type    string         `json:"type"`
+	Data    map[string]any
+	Deleted bool
+	ID      string
+	Type    string
 	// Versions holds one version per field of Data. Versions compare as strings.
-	Versions map[string]string `json:"versions"`
+	Versions map[string]string
+}
+
+// EncodedRecord is a Record whose fields are still the stored JSON. Pulls and exports pass them on
+// without decoding, which would take most of their time.
+type EncodedRecord struct {
+	Type     string          `json:"type"`
+	ID       string          `json:"id"`
+	Deleted  bool            `json:"deleted"`
+	Data     json.RawMessage `json:"data"`
+	Versions json.RawMessage `json:"versions"`
 }
 
 // mergeRecords lets a tombstone win, and otherwise each field's higher version. stored is the zero

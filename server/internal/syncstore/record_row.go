@@ -44,21 +44,31 @@ func encodeRecord(scope Scope, record Record) (recordRow, error) {
 	}, errors.Join(dataErr, versionsErr)
 }
 
-// decodeRow treats a row whose blob is missing as absent. A restored database refers to blobs that
-// have since been replaced, and the phones must be able to pull before they push those records again.
-func (s *Store) decodeRow(row recordRow) (record Record, isPresent bool, err error) {
-	data := []byte(row.Data)
-	if row.BlobName != nil {
-		data, err = s.Files.ReadFile(row.AccountID, *row.BlobName)
-		if errors.Is(err, fs.ErrNotExist) {
-			s.Logger.Warn("route blob is missing from DATA_DIR", "blobName", *row.BlobName)
-			return Record{}, false, nil
-		}
-		if err != nil {
-			return Record{}, false, fmt.Errorf("read route blob: %w", err)
-		}
+// readRecord treats a row whose blob is missing or truncated as absent. A restored backup can hold
+// such rows, and the phones must be able to pull before they push those records again.
+func (s *Store) readRecord(row recordRow) (record EncodedRecord, isPresent bool, err error) {
+	record = EncodedRecord{Type: row.Type, ID: row.ID, Deleted: row.Deleted, Data: []byte(row.Data), Versions: []byte(row.Versions)}
+	if row.BlobName == nil {
+		return record, true, nil
 	}
-	record = Record{Type: row.Type, ID: row.ID, Deleted: row.Deleted}
-	err = errors.Join(json.Unmarshal(data, &record.Data), json.Unmarshal([]byte(row.Versions), &record.Versions))
-	return record, true, err
+	record.Data, err = s.Files.ReadFile(row.AccountID, *row.BlobName)
+	if errors.Is(err, fs.ErrNotExist) || (err == nil && !json.Valid(record.Data)) {
+		s.Logger.Warn("route blob is missing or truncated", "blobName", *row.BlobName)
+		return EncodedRecord{}, false, nil
+	}
+	if err != nil {
+		return EncodedRecord{}, false, fmt.Errorf("read route blob: %w", err)
+	}
+	return record, true, nil
+}
+
+// decodeRow returns the zero Record when readRecord finds it absent.
+func (s *Store) decodeRow(row recordRow) (Record, error) {
+	encoded, isPresent, err := s.readRecord(row)
+	if !isPresent {
+		return Record{}, err
+	}
+	record := Record{Type: row.Type, ID: row.ID, Deleted: row.Deleted}
+	err = errors.Join(json.Unmarshal(encoded.Data, &record.Data), json.Unmarshal(encoded.Versions, &record.Versions))
+	return record, err
 }

@@ -23,7 +23,7 @@ func (s *Store) ReadSnapshot(ctx context.Context, accountID uuid.UUID, read func
 }
 
 // VisitRecords calls visit for each record of collection except tombstones, holding one page in memory.
-func (s Snapshot) VisitRecords(collection Collection, visit func(Record) error) error {
+func (s Snapshot) VisitRecords(collection Collection, visit func(EncodedRecord) error) error {
 	scope := Scope{AccountID: s.accountID, Collection: collection}
 	var startRevision int64
 	for {
