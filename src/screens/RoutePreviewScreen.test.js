@@ -37,7 +37,7 @@ describe('rows', () => {
     await renderPreview();
 
     expect(screen.getByRole('button', { name: /Mill Street Bridge/ })).toHaveTextContent(
-      /^8 min.*600 ft · about 20 sec · 2 lanes · limit 25 mph$/,
+      /^8 min.*600 ft · about 20 sec · 2 lanes · 25 mph limit$/,
     );
   });
 

@@ -58,11 +58,12 @@ const useStyles = createStylesHook(({ fontScale, isLargeText, radii, sizes, spac
     ? {}
     : {
         flexDirection: 'row',
-        alignItems: 'center',
-        gap: spacing.xs,
+        flexWrap: 'wrap',
+        alignItems: 'baseline',
+        columnGap: spacing.xs,
         paddingRight: PREVIEW_LINK_WIDTH * fontScale,
       },
-  facts: { flexShrink: 1, paddingTop: 2 },
+  facts: { maxWidth: '100%' },
   preview: {
     position: isLargeText ? 'relative' : 'absolute',
     top: 2,

@@ -6,6 +6,7 @@ import { FeatureDot, IconMarker, OriginMarker, StopMarker } from './MapMarkers';
 const ROUTE_WIDTH = 6;
 const CASING_WIDTH = 10;
 const HIGHLIGHT_WIDTH = 22;
+const MIN_HIGHLIGHT_LENGTH_M = 60;
 const FOCUS_MARGIN_M = 150;
 const TYPES_WITH_OWN_MARKER = ['origin', 'stop', 'destination', 'note'];
 
@@ -75,7 +76,10 @@ export function buildFocusLayers(row, path, palette) {
     lengthM: lengthM + 2 * FOCUS_MARGIN_M,
   });
   return {
-    lines: lengthM > 0 ? [buildHighlightLine(path.sliceCoordinates(row), palette)] : [],
+    lines:
+      lengthM >= MIN_HIGHLIGHT_LENGTH_M
+        ? [buildHighlightLine(path.sliceCoordinates(row), palette)]
+        : [],
     markers: TYPES_WITH_OWN_MARKER.includes(type)
       ? []
       : [buildIconMarker('focus', type, path.getCoordinate(offsetM))],
