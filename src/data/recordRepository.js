@@ -18,16 +18,23 @@ function indexRecordRows(rows) {
   return new Map(rows.map(row => [getRecordKey(row), parseRecordRow(row)]));
 }
 
+// The cost of a query grows with its row count, so each row holds up to 100 entities as JSON.
+// Android cannot read a row over 2 MB: a progress record is at most 16 kB, and a route gets its own.
+const ENTITY_GROUPS_QUERY = `
+  SELECT '[' || group_concat('["' || type || '","' || id || '",' || data || ']') || ']' AS json
+  FROM records WHERE is_deleted = 0
+  GROUP BY CASE stream WHEN 'progress' THEN rowid / 100 ELSE -rowid END`;
+
 /** Reads the live records of each known type as flat entities, without their versions. */
 export async function readEntities(database) {
-  const rows = await database.query('SELECT type, id, data FROM records WHERE is_deleted = 0');
-  const entitiesByType = Object.fromEntries(RECORD_TYPES.map(type => [type, []]));
-  for (const row of rows) {
-    const entity = JSON.parse(row.data);
-    entity.id = row.id;
-    entitiesByType[row.type]?.push(entity);
+  const entitiesByType = new Map(RECORD_TYPES.map(type => [type, []]));
+  for (const row of await database.query(ENTITY_GROUPS_QUERY)) {
+    for (const [type, id, entity] of JSON.parse(row.json)) {
+      entity.id = id;
+      entitiesByType.get(type)?.push(entity);
+    }
   }
-  return entitiesByType;
+  return Object.fromEntries(entitiesByType);
 }
 
 /**
