@@ -51,6 +51,16 @@ describe('a first sign-in', () => {
     expect(tablet.select(selectAccountState).goalCandidates).toEqual(['A', 'B', 'C', 'D']);
   });
 
+  it('keeps unresolved goal candidates through another join', async () => {
+    const tablet = await createSyncedDevice(server, [createProfile({ goals: ['C', 'D'] })]);
+    await createSyncedDevice(server, [createProfile({ goals: ['A'] })], OTHER_EMAIL);
+
+    await tablet.signIn(OTHER_EMAIL);
+    await tablet.runSync();
+
+    expect(tablet.select(selectAccountState).goalCandidates).toEqual(['A', 'B', 'C', 'D']);
+  });
+
   it('does not override a cloud setting with an untouched default', async () => {
     const tablet = await createSyncedDevice(server, [createProfile({ goals: ['C'] })]);
 

@@ -17,6 +17,9 @@ import { selectAccountState, selectIsRouteSyncOn } from './accountSelectors';
 import { selectDriveSessions, selectProfile, selectSteps } from './selectors';
 import { runAuthorized } from './sync';
 
+// Years of history arrive as one response of several megabytes.
+const CLOUD_EXPORT_TIMEOUT_MS = 180_000;
+
 function shareExport(sharing, namePrefix, content) {
   return sharing.shareFile({
     name: `${namePrefix}-${lightFormat(new Date(), 'yyyy-MM-dd')}.json`,
@@ -43,7 +46,8 @@ export function shareLocalExport() {
 
 export function shareCloudExport() {
   return async (dispatch, getState, { services }) => {
-    const fetchExport = ({ api, headers }) => api.GET('/export', { headers });
+    const fetchExport = ({ api, headers }) =>
+      api.GET('/export', { headers, timeoutMs: CLOUD_EXPORT_TIMEOUT_MS });
     const { data } = await dispatch(runAuthorized(fetchExport));
     await shareExport(services.sharing, 'layby-cloud-export', data);
   };
@@ -53,7 +57,9 @@ function restoreRecords(records) {
   return async (dispatch, getState, { storage }) => {
     let changes;
     await storage.runTransaction(async () => {
-      changes = prepareRestore(await readAllRecords(storage.database), records, Date.now());
+      const storedRecords = await readAllRecords(storage.database);
+      const { goalCandidates } = selectAccountState(getState());
+      changes = prepareRestore(storedRecords, records, { goalCandidates, nowMs: Date.now() });
       return changes;
     });
     return changes.records.length;

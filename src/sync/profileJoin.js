@@ -10,11 +10,11 @@ function joinLists(first = [], second = []) {
 /**
  * Merges two profiles that began separately, where the newer list must not replace the older.
  * When the joined goals exceed the limit, primary keeps its own and the user picks from
- * goalCandidates.
+ * goalCandidates, which include those of an earlier join that is still unresolved.
  * @returns {{profile: import('../data/recordTypes').SyncRecord, goalCandidates?: string[]}}
  */
-export function joinProfiles(primary, secondary, nowMs) {
-  const goals = joinLists(primary.data.goals, secondary.data.goals);
+export function joinProfiles(primary, secondary, { goalCandidates, nowMs }) {
+  const goals = joinLists(joinLists(primary.data.goals, secondary.data.goals), goalCandidates);
   const hasTooManyGoals = goals.length > MAX_GOAL_COUNT;
   const merged = mergeRecords(primary, secondary);
   const data = {

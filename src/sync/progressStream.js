@@ -22,7 +22,10 @@ export function createProgressStream({ api, headers, storage, getAccountState, a
       return { ...changes, accountState: { isProfileJoinPending } };
     }
 
-    const { profile, goalCandidates } = joinProfiles(remoteProfiles[0], localProfile, Date.now());
+    const { profile, goalCandidates } = joinProfiles(remoteProfiles[0], localProfile, {
+      goalCandidates: getAccountState().goalCandidates,
+      nowMs: Date.now(),
+    });
     const otherRecords = changes.records.filter(record => record.type !== 'profile');
     return {
       statements: changes.statements,

@@ -8,9 +8,10 @@ export const REQUEST_TIMEOUT_MS = 20_000;
 
 // Hermes has neither AbortSignal.timeout nor AbortSignal.any.
 async function fetchWithTimeout(network, request) {
+  const { timeoutMs = REQUEST_TIMEOUT_MS } = request;
   const controller = new AbortController();
   const abortRequest = () => controller.abort();
-  const timeoutId = setTimeout(abortRequest, REQUEST_TIMEOUT_MS);
+  const timeoutId = setTimeout(abortRequest, timeoutMs);
   request.signal.addEventListener('abort', abortRequest);
   if (request.signal.aborted) {
     abortRequest();
@@ -23,7 +24,7 @@ async function fetchWithTimeout(network, request) {
       throw error;
     }
     throw controller.signal.aborted
-      ? new ApiError({ code: 'timeout', message: `No response within ${REQUEST_TIMEOUT_MS} ms` })
+      ? new ApiError({ code: 'timeout', message: `No response within ${timeoutMs} ms` })
       : new ApiError({ code: 'offline', message: error.message });
   } finally {
     clearTimeout(timeoutId);
@@ -43,7 +44,8 @@ async function rejectFailedResponse({ response }) {
 
 /**
  * Creates a client whose calls resolve to { data } or reject with an ApiError. A call that is
- * cancelled through its signal rejects with the abort error. The client holds no token.
+ * cancelled through its signal rejects with the abort error, and a call's timeoutMs option replaces
+ * the default. The client holds no token.
  * @param {Pick<import('../../services/types').Services, 'config' | 'network'>} services
  * @returns {ApiClient}
  */

@@ -9,9 +9,9 @@ beforeEach(() => {
   server = createFakeServer();
 });
 
-function requestCode({ email = 'sam@example.com', signal } = {}) {
+function requestCode({ email = 'sam@example.com', ...options } = {}) {
   const api = createApiClient(createFakeServices({ server }));
-  return api.POST('/auth/request-code', { body: { email }, signal }).catch(error => error);
+  return api.POST('/auth/request-code', { body: { email }, ...options }).catch(error => error);
 }
 
 it('reports the code, field and status of an error response', async () => {
@@ -39,6 +39,15 @@ it('reports a timeout when no response arrives', async () => {
   await jest.advanceTimersByTimeAsync(REQUEST_TIMEOUT_MS);
 
   expect(await errorPromise).toMatchObject({ code: 'timeout' });
+});
+
+it('waits for the timeoutMs of a call', async () => {
+  server.setFault({ delayMs: 2 * REQUEST_TIMEOUT_MS });
+
+  const resultPromise = requestCode({ timeoutMs: 3 * REQUEST_TIMEOUT_MS });
+  await jest.advanceTimersByTimeAsync(2 * REQUEST_TIMEOUT_MS);
+
+  expect((await resultPromise).response.status).toBe(202);
 });
 
 it('aborts the request when the caller cancels', async () => {

@@ -48,7 +48,7 @@ function isSeparateProfile(local, imported) {
  * @param {import('../../data/recordTypes').SyncRecord[]} importedRecords
  * @returns {import('../../data/storage').ChangeSet}
  */
-export function prepareRestore(storedRecords, importedRecords, nowMs) {
+export function prepareRestore(storedRecords, importedRecords, { goalCandidates, nowMs }) {
   const recordsByKey = new Map(storedRecords);
   const accountState = {};
   for (const record of importedRecords) {
@@ -56,9 +56,9 @@ export function prepareRestore(storedRecords, importedRecords, nowMs) {
     const key = getRecordKey(imported);
     const local = recordsByKey.get(key);
     if (isSeparateProfile(local, imported)) {
-      const { profile, goalCandidates } = joinProfiles(local, imported, nowMs);
-      recordsByKey.set(key, profile);
-      accountState.goalCandidates = goalCandidates;
+      const joined = joinProfiles(local, imported, { goalCandidates, nowMs });
+      recordsByKey.set(key, joined.profile);
+      accountState.goalCandidates = joined.goalCandidates;
     } else {
       recordsByKey.set(key, mergeRecords(local, imported));
     }
