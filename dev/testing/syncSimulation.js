@@ -12,6 +12,7 @@ const OTHER_EMAIL = 'alex@example.com';
 const ROUTE_KEY = new Uint8Array(32).fill(1);
 const SETTLE_ROUND_COUNT = 3;
 const SAMPLE_BY_TYPE = { step: SAMPLE_STEP, driveSession: SAMPLE_REFLECTION, route: SAMPLE_ROUTE };
+const TEXT_FIELD_BY_TYPE = { step: 'title', driveSession: 'note', route: 'name' };
 
 /** Applies the next of faults to each sync request. */
 function createLossyServer(server, faults) {
@@ -61,6 +62,7 @@ export async function createSyncSimulation(random) {
     await switchAccount(devices[index], EMAIL, false);
   }
   const liveIdsByType = { step: new Set(), driveSession: new Set(), route: new Set() };
+  const overwrittenValues = [];
   let backup = server.createBackup();
 
   function pickId(device, type, index) {
@@ -77,7 +79,11 @@ export async function createSyncSimulation(random) {
     async editRecord(device, { type, index, data }) {
       const id = pickId(device, type, index);
       if (id) {
-        await device.dispatch(saveRecord(type, id, data));
+        const field = TEXT_FIELD_BY_TYPE[type];
+        const entity = device.select(state => state.entities[type].find(item => item.id === id));
+        overwrittenValues.push({ type, id, field, value: entity[field] });
+        const uniqueText = `Edit ${overwrittenValues.length}`;
+        await device.dispatch(saveRecord(type, id, { ...data, [field]: uniqueText }));
       }
     },
     async deleteRecord(device, { type, index }) {
@@ -133,5 +139,5 @@ export async function createSyncSimulation(random) {
     }
   }
 
-  return { devices, commands, liveIdsByType, settleDevices };
+  return { devices, commands, liveIdsByType, overwrittenValues, settleDevices };
 }
