@@ -6,6 +6,7 @@ import "slices"
 // next to a known one takes only a few reads. It is not safe for concurrent use.
 type Query struct {
 	hierarchy *Hierarchy
+	arrivals  []Arrival
 	// These are indexed by rank. A cost is that of the cheapest descending path until the state is final.
 	costs  []int64
 	states []rankState
@@ -37,7 +38,7 @@ func (query *Query) SetTarget(hierarchy *Hierarchy, arrivals []Arrival) {
 	for _, rank := range query.visitedRanks {
 		query.costs[rank], query.states[rank] = Unreachable, unvisited
 	}
-	query.hierarchy, query.visitedRanks = hierarchy, query.visitedRanks[:0]
+	query.hierarchy, query.arrivals, query.visitedRanks = hierarchy, arrivals, query.visitedRanks[:0]
 
 	for _, arrival := range arrivals {
 		rank := hierarchy.Ranks[arrival.Vertex]
@@ -54,6 +55,11 @@ func (query *Query) SetTarget(hierarchy *Hierarchy, arrivals []Arrival) {
 			costs[higherRank] = min(costs[higherRank], linkCosts[index]+cost)
 		}
 	}
+}
+
+// HasTarget reports whether the last call of SetTarget had these arguments.
+func (query *Query) HasTarget(hierarchy *Hierarchy, arrivals []Arrival) bool {
+	return query.hierarchy == hierarchy && slices.Equal(query.arrivals, arrivals)
 }
 
 func (query *Query) visitRanksAbove(rank int32) {

@@ -6,35 +6,29 @@ import (
 	"layby/internal/roadgraph"
 )
 
-// findStrictTrip returns the best trip, and forbids to later searches every avoided feature that it lacks.
+// findStrictTrip returns the best trip, and preferences that forbid every avoided feature it lacks.
 //
 // The trip with the least total exposure may use an avoidable feature to shorten an unavoidable one.
 // So when it has several, each is forbidden in turn, and stays forbidden if a trip still exists.
-func (t *tripSearch) findStrictTrip() (trip, error) {
-	router, excluded := t.router, t.preferences.getExcluded()
-	best, err := t.findCheapest(infiniteCost)
+func (p *planner) findStrictTrip(waypoints []Waypoint, preferences Preferences) (trip, Preferences, error) {
+	excluded := preferences.getExcluded()
+	best, err := p.findTrip(waypoints, preferences, infiniteCost)
 	if err != nil || excluded == 0 {
-		return best, err
+		return best, preferences, err
 	}
-	used := router.getExcludedFeatures(best, t.preferences)
+	used := p.getExcludedFeatures(best, preferences)
 	for feature := range excluded.All {
 		if !used.HasAny(feature) || used == feature {
 			continue
 		}
-		stricter, err := router.findTrip(t.ctx, t.waypoints, t.preferences.withForbidden(excluded&^used|feature), infiniteCost)
+		stricter, err := p.findTrip(waypoints, preferences.withForbidden(excluded&^used|feature), infiniteCost)
 		if err == nil {
-			best, used = stricter, router.getExcludedFeatures(stricter, t.preferences)
+			best, used = stricter, p.getExcludedFeatures(stricter, preferences)
 		} else if !errors.Is(err, ErrNoRoute) {
-			return nil, err
+			return nil, preferences, err
 		}
 	}
-
-	t.preferences = t.preferences.withForbidden(excluded &^ used)
-	if hasForbiddenLabels := used != 0 && used != excluded; hasForbiddenLabels {
-		t.fromOrigin.release()
-		t.fromOrigin = t.startLegSearch(t.waypoints[0].toSources(), 0)
-	}
-	return best, nil
+	return best, preferences.withForbidden(excluded &^ used), nil
 }
 
 // getExcludedFeatures returns the features of legs that preferences avoid or forbid.

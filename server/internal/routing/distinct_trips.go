@@ -2,7 +2,6 @@ package routing
 
 import (
 	"cmp"
-	"iter"
 	"slices"
 
 	"layby/internal/roadgraph"
@@ -10,27 +9,27 @@ import (
 
 const (
 	// minDistinctShare is the part of an alternative's length that must lie off each other route.
-	minDistinctShare = 0.25
+	minDistinctShare = 0.22
 	// A third route that is slower than this, relative to the best, is not worth a wider search.
 	maxThirdRouteStretch = 1.15
 )
 
 // stretchBands are the limits, relative to the best duration, to which the search for alternatives
 // widens in turn. Its work grows steeply with the limit, and most requests end in the first bands.
-var stretchBands = []float64{1.03, 1.08, 1.15, 1.3, 1.5}
+var stretchBands = []float64{1.015, 1.03, 1.05, 1.075, 1.1, 1.125, 1.15, 1.2, 1.3, 1.5}
 
 // tripSelection collects trips that differ enough from one another. The first is the best trip.
 type tripSelection struct {
-	router   *Router
-	trips    []trip
-	edgeSets []edgeSet
+	router      *Router
+	trips       []trip
+	segmentSets []segmentSet
 }
 
 // addDistinctTrips appends trips on other roads to trips, up to maxRouteCount. It varies one leg of
 // the best trip at a time, longest first. A variation that is too small to make a distinct trip by
 // itself stays in place while the next leg is varied.
-func (t *tripSearch) addDistinctTrips(trips []trip) []trip {
-	selection := tripSelection{router: t.router}
+func (p *planner) addDistinctTrips(trips []trip, waypoints []Waypoint, preferences Preferences) []trip {
+	selection := tripSelection{router: p.Router}
 	for _, legs := range trips {
 		selection.add(legs)
 	}
@@ -39,15 +38,16 @@ func (t *tripSearch) addDistinctTrips(trips []trip) []trip {
 		if len(selection.trips) == maxRouteCount {
 			break
 		}
-		end := Waypoint{base[legIndex].getEnd()}
-		if legIndex == len(base)-1 {
-			end = t.waypoints[len(base)]
+		start, end := Waypoint{base[legIndex].getStart()}, Waypoint{base[legIndex].getEnd()}
+		if legIndex == 0 {
+			start = waypoints[0]
 		}
-		t.useLegSearch(Waypoint{base[legIndex].getStart()}.toSources(), legIndex, func(forward *search) {
-			plateaus := startPlateauSearch(forward, end, base[legIndex].cost)
-			defer plateaus.release()
-			base = selection.addLegVariations(base, legIndex, plateaus)
-		})
+		if legIndex == len(base)-1 {
+			end = waypoints[len(base)]
+		}
+		plateaus := startPlateauSearch(p, start, end, preferences, base[legIndex].cost)
+		base = selection.addLegVariations(base, legIndex, plateaus)
+		plateaus.release()
 	}
 	return selection.trips
 }
@@ -91,21 +91,14 @@ func (selection *tripSelection) addLegVariations(base trip, legIndex int, platea
 
 func (selection *tripSelection) add(legs trip) {
 	selection.trips = append(selection.trips, legs)
-	selection.edgeSets = append(selection.edgeSets, newEdgeSet(selection.listEdgesOfSegments(legs)))
+	selection.segmentSets = append(selection.segmentSets, selection.router.newSegmentSet(legs))
 }
 
 // getDistinctShare returns the share of candidate's length that is off the most similar selected trip.
 func (selection *tripSelection) getDistinctShare(candidate trip) float64 {
 	share := 1.0
-	for _, selected := range selection.edgeSets {
-		var distinctM, totalM float64
-		for current := range selection.router.listSteps(candidate) {
-			totalM += current.lengthM
-			if !selected.has(current.edge) {
-				distinctM += current.lengthM
-			}
-		}
-		share = min(share, distinctM/totalM)
+	for _, selected := range selection.segmentSets {
+		share = min(share, selection.router.getShareOutside(candidate, selected))
 	}
 	return share
 }
@@ -118,18 +111,4 @@ func (selection *tripSelection) countRevisits(current leg) int {
 	}
 	slices.Sort(junctions)
 	return len(junctions) - len(slices.Compact(junctions))
-}
-
-// listEdgesOfSegments yields the edges of legs and their opposites: a road driven the other way is not another road.
-func (selection *tripSelection) listEdgesOfSegments(legs trip) iter.Seq[roadgraph.EdgeID] {
-	return func(yield func(roadgraph.EdgeID) bool) {
-		for current := range selection.router.listSteps(legs) {
-			segment := selection.router.graph.GetSegment(current.edge)
-			for edge := segment.FirstEdge; edge < segment.EndEdge; edge++ {
-				if !yield(edge) {
-					return
-				}
-			}
-		}
-	}
 }

@@ -8,17 +8,16 @@ const maxFeatureFreeStretch = 2
 
 // addFeatureFreeTrips returns best, then a trip without highways if best has one, then a trip without
 // bridges, and if possible without highways too, unless one of the first two is such a trip already.
-func (t *tripSearch) addFeatureFreeTrips(best trip) []trip {
+func (p *planner) addFeatureFreeTrips(best trip, waypoints []Waypoint, preferences Preferences) []trip {
 	const highway, bridge = roadgraph.Highway, roadgraph.Bridge
-	router, preferences := t.router, t.preferences
 	hasFeature := func(legs trip, feature roadgraph.FeatureSet) bool {
-		return router.getExcludedFeatures(legs, preferences.withForbidden(feature)).HasAny(feature)
+		return p.getExcludedFeatures(legs, preferences.withForbidden(feature)).HasAny(feature)
 	}
 	findTripWithout := func(features roadgraph.FeatureSet) (legs trip, isFound bool) {
 		if unavoidable := preferences.Avoided &^ preferences.Forbidden; unavoidable.HasAny(features) {
 			return nil, false
 		}
-		legs, err := router.findTrip(t.ctx, t.waypoints, preferences.withForbidden(features), best.getCost().scaleDuration(maxFeatureFreeStretch))
+		legs, err := p.findTrip(waypoints, preferences.withForbidden(features), best.getCost().scaleDuration(maxFeatureFreeStretch))
 		return legs, err == nil
 	}
 

@@ -144,3 +144,11 @@ func TestPlacesToStopAreTheNearestPublicOnesAroundALongFeature(t *testing.T) {
 func TestPlainRouteHasAPlaceToStopOnlyAtTheDestination(t *testing.T) {
 	assert.Equal(t, []string{"Destination"}, getNames(searchFeatures(t, carParksMap.WithWay("cd", ""), "ag", roadgraph.Parking)))
 }
+
+func TestLongRouteHasAPlaceToStopAboutEveryTenMinutes(t *testing.T) {
+	// At this limit, "Before" is passed after 2 minutes and "After" after 12.
+	sketch := carParksMap
+	sketch.Ways = ways{"abcd": "maxspeed=4", "def": "maxspeed=4", "fg": "maxspeed=4"}
+
+	assert.Equal(t, []string{"After", "Destination"}, getNames(searchFeatures(t, sketch, "ag", roadgraph.Parking)))
+}

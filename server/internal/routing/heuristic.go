@@ -1,8 +1,6 @@
 package routing
 
 import (
-	"slices"
-
 	"layby/internal/hierarchy"
 	"layby/internal/roadgraph"
 )
@@ -10,7 +8,6 @@ import (
 // heuristic gives a lower bound on the cost that remains between the start of an edge and a search's
 // target. The zero value estimates 0, which makes the search Dijkstra's algorithm.
 type heuristic struct {
-	target Waypoint
 	// Each query gives the exact cost under a cost function that never exceeds the search's own.
 	queries []*hierarchy.Query
 	// oppositeLabels, if set, are the labels of a search from the target, and are the estimate.
@@ -30,36 +27,25 @@ func (h *heuristic) estimateCost(edge roadgraph.EdgeID) Cost {
 
 // setTarget directs a Forward search at target.
 func (s *search) setTarget(target Waypoint) {
-	if slices.Equal(s.heuristic.target, target) {
-		return
-	}
 	arrivals := make([]hierarchy.Arrival, len(target))
 	for index, end := range target {
 		arrivals[index] = hierarchy.Arrival{Vertex: int32(end.Edge), Cost: int64(s.model.getCost(end.Edge, end.Fraction, roadgraph.Turn{}))}
 	}
-	next := heuristic{target: target}
-	for _, selected := range selectHierarchies(s.router.graph, s.model.preferences) {
-		query := s.router.queryPool.Get().(*hierarchy.Query)
-		query.SetTarget(selected.Hierarchy, arrivals)
-		next.queries = append(next.queries, query)
+	var next heuristic
+	for _, selected := range selectHierarchies(s.planner.graph, s.model.preferences) {
+		next.queries = append(next.queries, s.planner.acquireQuery(selected.Hierarchy, arrivals))
 	}
 	s.setHeuristic(next)
 }
 
 // setHeuristic redirects the search and keeps the labels that it has found.
 func (s *search) setHeuristic(next heuristic) {
-	s.releaseQueries()
+	s.planner.releaseQueries(s.heuristic.queries)
 	s.heuristic = next
 	entries := s.queue
 	s.queue = s.queue[:0]
 	for _, entry := range entries {
 		s.enqueueEdge(roadgraph.EdgeID(entry.Vertex))
-	}
-}
-
-func (s *search) releaseQueries() {
-	for _, query := range s.heuristic.queries {
-		s.router.queryPool.Put(query)
 	}
 }
 

@@ -6,6 +6,8 @@ import (
 	"layby/internal/roadgraph"
 )
 
+const typicalPathEdgeCount = 128
+
 // Path is a drive along Edges, each joined to the next by a turn. It starts at StartFraction of the
 // first edge and ends at EndFraction of the last.
 type Path struct {
@@ -19,6 +21,18 @@ func (path Path) getStart() Position {
 
 func (path Path) getEnd() Position {
 	return Position{path.Edges[len(path.Edges)-1], path.EndFraction}
+}
+
+// getFractions returns the part of Edges[index] that the path drives.
+func (path Path) getFractions(index int) (start, end float64) {
+	start, end = 0, 1
+	if index == 0 {
+		start = path.StartFraction
+	}
+	if index == len(path.Edges)-1 {
+		end = path.EndFraction
+	}
+	return start, end
 }
 
 // findPathTo continues a Forward search until it knows the cheapest path from its sources to a
@@ -80,7 +94,7 @@ func (s *search) findPathWithinEdge(target Waypoint) (path Path, cost Cost) {
 
 // traceEdges returns the edges between a source and edge, both included, in driving order.
 func (s *search) traceEdges(edge roadgraph.EdgeID) []roadgraph.EdgeID {
-	edges := []roadgraph.EdgeID{edge}
+	edges := append(make([]roadgraph.EdgeID, 0, typicalPathEdgeCount), edge)
 	for !s.labels[edge].isRoot {
 		edge = s.labels[edge].parent
 		edges = append(edges, edge)

@@ -6,10 +6,6 @@ import (
 	"slices"
 	"sort"
 
-	"github.com/paulmach/orb"
-	"github.com/paulmach/orb/geo"
-	"github.com/tidwall/rtree"
-
 	"layby/internal/roadgraph"
 )
 
@@ -18,54 +14,13 @@ const (
 	confiningFeatures     = roadgraph.Highway | structures | roadgraph.Ferry
 	minLongFeatureLengthM = 200
 	// maxPlaceToStopDistanceM is measured along the route, from the nearer end of a long feature.
-	maxPlaceToStopDistanceM = 2000
-	// maxRoadsideDistanceM is measured from a road to the edge of a car park.
-	maxRoadsideDistanceM           = 50
+	maxPlaceToStopDistanceM        = 2000
 	maxDestinationCarParkDistanceM = 300
+	placeToStopIntervalS           = 600
 )
 
-// carParkIndex finds car parks by road and by location.
-type carParkIndex struct {
-	roadside map[roadgraph.SegmentID]roadsideCarPark
-	tree     rtree.RTreeG[*roadgraph.CarPark]
-}
-
-// roadsideCarPark is the nearest car park to a segment, with its projection on that segment.
-type roadsideCarPark struct {
-	carPark    *roadgraph.CarPark
-	projection roadgraph.Projection
-}
-
-func newCarParkIndex(graph *roadgraph.Graph, segmentIndex *roadgraph.SegmentIndex) *carParkIndex {
-	index := &carParkIndex{roadside: map[roadgraph.SegmentID]roadsideCarPark{}}
-	for position := range graph.CarParks {
-		carPark := &graph.CarParks[position]
-		index.tree.Insert(carPark.Point, carPark.Point, carPark)
-		for projection := range segmentIndex.FindWithin(carPark.Point, carPark.GetRadiusM()+maxRoadsideDistanceM) {
-			nearest, hasCarPark := index.roadside[projection.Segment]
-			if graph.IsStoppable(projection.Segment) && (!hasCarPark || projection.DistanceM < nearest.projection.DistanceM) {
-				index.roadside[projection.Segment] = roadsideCarPark{carPark, projection}
-			}
-		}
-	}
-	return index
-}
-
-// findNearest returns the nearest car park within maxDistanceM of point, or nil.
-func (index *carParkIndex) findNearest(point orb.Point, maxDistanceM float64) *roadgraph.CarPark {
-	var nearest *roadgraph.CarPark
-	bound := geo.NewBoundAroundPoint(point, maxDistanceM)
-	index.tree.Search(bound.Min, bound.Max, func(_, _ [2]float64, carPark *roadgraph.CarPark) bool {
-		if distanceM := geo.Distance(point, carPark.Point); distanceM < maxDistanceM {
-			nearest, maxDistanceM = carPark, distanceM
-		}
-		return true
-	})
-	return nearest
-}
-
-// findPlacesToStop returns a car park at the destination, and the nearest one on each side of every
-// long confining feature among stretches. A car park is listed once.
+// findPlacesToStop returns a car park at the destination, the nearest one on each side of every long
+// confining feature among stretches, and further ones at intervals. A car park is listed once.
 func (router *Router) findPlacesToStop(steps []step, stretches []Feature) []Feature {
 	var places []Feature
 	atDestination := router.newFeatureAtEnd(steps[len(steps)-1], roadgraph.Parking)
@@ -73,41 +28,67 @@ func (router *Router) findPlacesToStop(steps []step, stretches []Feature) []Feat
 		atDestination.Name, atDestination.Point = carPark.Name, carPark.Point
 		places = append(places, atDestination)
 	}
-
-	addPlace := func(place Feature, isFound bool) {
-		if isFound && !slices.ContainsFunc(places, func(listed Feature) bool { return listed.Point == place.Point }) {
-			places = append(places, place)
+	for _, stretch := range stretches {
+		if stretch.Type.HasAny(confiningFeatures) && stretch.LengthM >= minLongFeatureLengthM {
+			middle := sort.Search(len(steps), func(index int) bool { return steps[index].offsetM > stretch.OffsetM+stretch.LengthM/2 })
+			places = router.addPlaceNearStretch(places, slices.Backward(steps[:middle]), stretch)
+			places = router.addPlaceNearStretch(places, slices.All(steps[middle:]), stretch)
 		}
 	}
-	for _, stretch := range stretches {
-		if !stretch.Type.HasAny(confiningFeatures) || stretch.LengthM < minLongFeatureLengthM {
-			continue
+	return router.addPlacesAtIntervals(places, steps)
+}
+
+// addPlaceNearStretch adds the first car park beside steps, which lead away from the middle of stretch.
+func (router *Router) addPlaceNearStretch(places []Feature, steps iter.Seq2[int, step], stretch Feature) []Feature {
+	for _, current := range steps {
+		if place, isFound := router.findRoadsideCarPark(current); isFound {
+			distanceM := math.Abs(place.OffsetM-(stretch.OffsetM+stretch.LengthM/2)) - stretch.LengthM/2
+			if distanceM > maxPlaceToStopDistanceM {
+				break
+			}
+			return addUnlistedPlace(places, place)
 		}
-		middle := sort.Search(len(steps), func(index int) bool { return steps[index].offsetM > stretch.OffsetM+stretch.LengthM/2 })
-		addPlace(router.findRoadsideCarPark(slices.Backward(steps[:middle]), stretch))
-		addPlace(router.findRoadsideCarPark(slices.All(steps[middle:]), stretch))
 	}
 	return places
 }
 
-// findRoadsideCarPark returns the first car park beside steps, which lead away from the middle of stretch.
-func (router *Router) findRoadsideCarPark(steps iter.Seq2[int, step], stretch Feature) (place Feature, isFound bool) {
+// addPlacesAtIntervals adds each car park that comes placeToStopIntervalS or more after the start
+// and after the last place before it.
+func (router *Router) addPlacesAtIntervals(places []Feature, steps []step) []Feature {
 	for _, current := range steps {
-		roadside, hasCarPark := router.carParks.roadside[router.graph.Edges[current.edge].Segment]
-		fraction := router.graph.ConvertFraction(current.edge, roadside.projection.Fraction)
-		if !hasCarPark || !current.isDriven() || fraction < current.startFraction || fraction > current.endFraction {
+		if current.offsetS+current.durationS < placeToStopIntervalS {
 			continue
 		}
-		share := (fraction - current.startFraction) / (current.endFraction - current.startFraction)
-		place = Feature{
-			Type:    roadgraph.Parking,
-			Name:    roadside.carPark.Name,
-			Point:   roadside.carPark.Point,
-			OffsetM: current.offsetM + share*current.lengthM,
-			OffsetS: current.offsetS + share*current.durationS,
+		place, isFound := router.findRoadsideCarPark(current)
+		isRecent := func(listed Feature) bool {
+			return listed.OffsetS <= place.OffsetS && place.OffsetS-listed.OffsetS < placeToStopIntervalS
 		}
-		distanceM := math.Abs(place.OffsetM-(stretch.OffsetM+stretch.LengthM/2)) - stretch.LengthM/2
-		return place, distanceM <= maxPlaceToStopDistanceM
+		if isFound && place.OffsetS >= placeToStopIntervalS && !slices.ContainsFunc(places, isRecent) {
+			places = addUnlistedPlace(places, place)
+		}
 	}
-	return Feature{}, false
+	return places
+}
+
+func addUnlistedPlace(places []Feature, place Feature) []Feature {
+	if slices.ContainsFunc(places, func(listed Feature) bool { return listed.Point == place.Point }) {
+		return places
+	}
+	return append(places, place)
+}
+
+func (router *Router) findRoadsideCarPark(current step) (place Feature, isFound bool) {
+	roadside, hasCarPark := router.carParks.roadside[router.graph.Edges[current.edge].Segment]
+	fraction := router.graph.ConvertFraction(current.edge, roadside.projection.Fraction)
+	if !hasCarPark || !current.isDriven() || fraction < current.startFraction || fraction > current.endFraction {
+		return Feature{}, false
+	}
+	share := (fraction - current.startFraction) / (current.endFraction - current.startFraction)
+	return Feature{
+		Type:    roadgraph.Parking,
+		Name:    roadside.carPark.Name,
+		Point:   roadside.carPark.Point,
+		OffsetM: current.offsetM + share*current.lengthM,
+		OffsetS: current.offsetS + share*current.durationS,
+	}, true
 }

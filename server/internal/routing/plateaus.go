@@ -27,16 +27,18 @@ type plateauSearch struct {
 	minPlateauDuration roadgraph.Duration
 }
 
-// startPlateauSearch prepares a search for paths from forward's sources to end that cost bestCost or
-// more. The caller must release it.
-func startPlateauSearch(forward *search, end Waypoint, bestCost Cost) *plateauSearch {
+// startPlateauSearch prepares a search for paths that cost bestCost or more. The caller must release it.
+func startPlateauSearch(p *planner, start, end Waypoint, preferences Preferences, bestCost Cost) *plateauSearch {
+	zones := p.getOpenZones(start, end)
+	forward := p.startSearch(Forward, start.toSources(), zones, preferences)
 	forward.setTarget(end)
-	backward := forward.router.startSearch(forward.ctx, Backward, end.toSources(), forward.openZones, forward.model.preferences)
+	backward := p.startSearch(Backward, end.toSources(), zones, preferences)
 	return &plateauSearch{forward, backward, bestCost - 1, roadgraph.Duration(minPlateauShare * float64(bestCost.Duration()))}
 }
 
 func (p *plateauSearch) release() {
 	p.backward.release()
+	p.forward.release()
 }
 
 // visitNextBand calls visitLeg with each alternative that costs at most limit and is in no earlier
@@ -75,7 +77,7 @@ func (p *plateauSearch) findPlateaus() []plateau {
 		for isInBothTrees(last, backwardLabels[last].parent) {
 			last = backwardLabels[last].parent
 		}
-		duration := (forwardLabels[last].cost - forwardLabels[first].cost).Duration() + p.backward.router.graph.Edges[last].Duration
+		duration := (forwardLabels[last].cost - forwardLabels[first].cost).Duration() + p.backward.planner.graph.Edges[last].Duration
 		if duration >= p.minPlateauDuration {
 			plateaus = append(plateaus, plateau{first, last, duration, pathCost})
 		}

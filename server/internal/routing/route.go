@@ -31,22 +31,24 @@ type Route struct {
 // BuildRoute describes path, which may be a loop. The route lists TrafficSignals among its features
 // only if extraFeatures has it. The only error is the context's.
 func (router *Router) BuildRoute(ctx context.Context, path Path, extraFeatures roadgraph.FeatureSet) (Route, error) {
-	route := router.describeTrip(ctx, trip{{Path: path}}, Preferences{}, extraFeatures)
+	p := router.startPlanner(ctx)
+	defer p.release()
+	route := p.describeTrip(trip{{Path: path}}, Preferences{}, extraFeatures)
 	return route, ctx.Err()
 }
 
-func (router *Router) describeTrip(ctx context.Context, legs trip, preferences Preferences, extraFeatures roadgraph.FeatureSet) Route {
-	steps := router.getSteps(legs)
+func (p *planner) describeTrip(legs trip, preferences Preferences, extraFeatures roadgraph.FeatureSet) Route {
+	steps := p.getSteps(legs)
 	last := steps[len(steps)-1]
 	route := Route{
 		DurationS:    last.offsetS + last.durationS,
 		DistanceM:    last.offsetM + last.lengthM,
-		Geometry:     router.getGeometry(steps),
+		Geometry:     p.getGeometry(steps),
 		MainRoadName: getLongestName(steps, func(road *roadgraph.Road) string { return road.Name }),
-		Features:     router.findFeatures(legs, steps, avoidableFeatures|extraFeatures),
-		ViaPoints:    router.findViaPoints(ctx, legs, steps),
+		Features:     p.findFeatures(legs, steps, avoidableFeatures|extraFeatures),
+		ViaPoints:    p.findViaPoints(legs, steps),
 	}
-	model := newCostModel(router.graph, preferences)
+	model := newCostModel(p.graph, preferences)
 	for _, current := range steps {
 		excluded := model.getExcludedOnStep(current)
 		route.Unavoidable |= excluded & preferences.Avoided
@@ -55,7 +57,7 @@ func (router *Router) describeTrip(ctx context.Context, legs trip, preferences P
 		}
 		if current.isDriven() {
 			route.Flags |= current.road.Features & flagFeatures
-			route.MaxSpeedLimitKph = max(route.MaxSpeedLimitKph, int(router.graph.Edges[current.edge].SpeedLimitKph))
+			route.MaxSpeedLimitKph = max(route.MaxSpeedLimitKph, int(p.graph.Edges[current.edge].SpeedLimitKph))
 		}
 	}
 	return route

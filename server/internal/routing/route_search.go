@@ -32,20 +32,21 @@ func (router *Router) SearchRoutes(ctx context.Context, points []orb.Point, pref
 		}
 	}
 
-	t := router.startTripSearch(ctx, waypoints, preferences)
-	defer t.release()
-	best, err := t.findStrictTrip()
+	p := router.startPlanner(ctx)
+	defer p.release()
+	best, preferences, err := p.findStrictTrip(waypoints, preferences)
 	if err != nil {
 		return nil, err
 	}
 	if best.getCost() == 0 {
 		return nil, &WaypointError{lastIndex, ErrTooClose}
 	}
-	trips := t.addDistinctTrips(t.addFeatureFreeTrips(best))
+	trips := p.addFeatureFreeTrips(best, waypoints, preferences)
+	trips = p.addDistinctTrips(trips, waypoints, preferences)
 
 	routes := make([]Route, len(trips))
 	for index, legs := range trips {
-		routes[index] = router.describeTrip(ctx, legs, preferences, 0)
+		routes[index] = p.describeTrip(legs, preferences, 0)
 	}
 	// A search that the context interrupts finds nothing, so routes may be incomplete.
 	if err := ctx.Err(); err != nil {

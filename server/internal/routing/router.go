@@ -32,7 +32,7 @@ func NewRouter(graph *roadgraph.Graph) *Router {
 		carParks:         newCarParkIndex(graph, segmentIndex),
 		viaSuitabilities: rateViaSegments(graph, segmentIndex),
 	}
-	router.searchPool.New = func() any { return newSearch(router) }
+	router.searchPool.New = func() any { return newSearch(len(graph.Edges)) }
 	router.queryPool.New = func() any { return hierarchy.NewQuery(len(graph.Edges)) }
 	return router
 }

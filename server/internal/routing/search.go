@@ -1,7 +1,6 @@
 package routing
 
 import (
-	"context"
 	"math"
 	"slices"
 
@@ -28,8 +27,7 @@ type source struct {
 
 // search is a resumable A* search over edges.
 type search struct {
-	ctx       context.Context
-	router    *Router
+	planner   *planner
 	direction Direction
 	model     costModel
 	sources   []source
@@ -44,15 +42,15 @@ type search struct {
 	settledCount int
 }
 
-func newSearch(router *Router) *search {
-	return &search{router: router, labels: slices.Repeat([]label{{cost: infiniteCost}}, len(router.graph.Edges))}
+func newSearch(edgeCount int) *search {
+	return &search{labels: slices.Repeat([]label{{cost: infiniteCost}}, edgeCount)}
 }
 
 // startSearch returns a search with no heuristic and nothing settled. The caller must release it.
-func (router *Router) startSearch(ctx context.Context, direction Direction, sources []source, zones openZones, preferences Preferences) *search {
-	s := router.searchPool.Get().(*search)
-	s.ctx, s.direction, s.sources, s.openZones = ctx, direction, sources, zones
-	s.model, s.maxDuration = newCostModel(router.graph, preferences), math.MaxInt32
+func (p *planner) startSearch(direction Direction, sources []source, zones openZones, preferences Preferences) *search {
+	s := p.searchPool.Get().(*search)
+	s.planner, s.direction, s.sources, s.openZones = p, direction, sources, zones
+	s.model, s.maxDuration = newCostModel(p.graph, preferences), math.MaxInt32
 	for _, from := range sources {
 		s.addSource(from)
 	}
@@ -66,7 +64,7 @@ func (s *search) addSource(from source) {
 		return
 	}
 	// The source's own edge gets no label, so that a path can return to it from behind.
-	graph := s.router.graph
+	graph := s.planner.graph
 	for _, turn := range graph.GetTurns(from.Edge) {
 		if !graph.Edges[turn.To].IsAccessOnly || s.openZones.hasEdge(graph, turn.To) {
 			cost := from.cost + s.model.getCost(from.Edge, 1-from.Fraction, turn)
@@ -76,12 +74,13 @@ func (s *search) addSource(from source) {
 }
 
 func (s *search) release() {
-	s.releaseQueries()
+	p := s.planner
+	p.releaseQueries(s.heuristic.queries)
 	for _, edge := range s.reachedEdges {
 		s.labels[edge] = label{cost: infiniteCost}
 	}
-	*s = search{router: s.router, labels: s.labels, reachedEdges: s.reachedEdges[:0], queue: s.queue[:0]}
-	s.router.searchPool.Put(s)
+	*s = search{labels: s.labels, reachedEdges: s.reachedEdges[:0], queue: s.queue[:0]}
+	p.searchPool.Put(s)
 }
 
 // settleUpTo makes exact the label of every edge on a path to the target that costs at most limit.
@@ -93,7 +92,7 @@ func (s *search) settleUpTo(limit Cost) {
 
 // settleNext takes the most promising edge off the queue, unless its key exceeds limit or the context is done.
 func (s *search) settleNext(limit Cost) (edge roadgraph.EdgeID, isFound bool) {
-	if s.settledCount%edgesPerContextCheck == 0 && s.ctx.Err() != nil {
+	if s.settledCount%edgesPerContextCheck == 0 && s.planner.ctx.Err() != nil {
 		return 0, false
 	}
 	for len(s.queue) > 0 && Cost(s.queue[0].Key) <= limit {
@@ -108,9 +107,10 @@ func (s *search) settleNext(limit Cost) (edge roadgraph.EdgeID, isFound bool) {
 
 func (s *search) relaxArcs(edge roadgraph.EdgeID) {
 	edgeCost := s.labels[edge].cost
-	for _, next := range s.router.arcs[s.direction].getArcs(edge) {
+	for _, next := range s.planner.arcs[s.direction].getArcs(edge) {
 		cost := edgeCost + Cost(next.duration)
-		if cost >= s.labels[next.neighbor].cost || next.isNeighborAccessOnly && !s.openZones.hasEdge(s.router.graph, next.neighbor) {
+		isClosed := next.isNeighborAccessOnly && !s.openZones.hasEdge(s.planner.graph, next.neighbor)
+		if isClosed || cost >= s.labels[next.neighbor].cost {
 			continue
 		}
 		if !s.model.isDurationOnly(next) {

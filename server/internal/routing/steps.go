@@ -30,14 +30,10 @@ func (router *Router) listSteps(legs trip) iter.Seq[step] {
 		var offsetM, offsetS float64
 		for _, current := range legs {
 			for index, edge := range current.Edges {
-				next := step{edge: edge, road: graph.GetRoad(edge), endFraction: 1, offsetM: offsetM, offsetS: offsetS}
-				if index == 0 {
-					next.startFraction = current.StartFraction
-				}
+				next := step{edge: edge, road: graph.GetRoad(edge), offsetM: offsetM, offsetS: offsetS}
+				next.startFraction, next.endFraction = current.getFractions(index)
 				var turn roadgraph.Turn
-				if index == len(current.Edges)-1 {
-					next.endFraction = current.EndFraction
-				} else {
+				if index+1 < len(current.Edges) {
 					turn = graph.GetTurn(edge, current.Edges[index+1])
 				}
 				share := next.endFraction - next.startFraction
@@ -55,23 +51,23 @@ func (router *Router) listSteps(legs trip) iter.Seq[step] {
 }
 
 func (router *Router) getSteps(legs trip) []step {
-	stepCount := 0
-	for _, current := range legs {
-		stepCount += len(current.Edges)
-	}
-	return slices.AppendSeq(make([]step, 0, stepCount), router.listSteps(legs))
+	return slices.AppendSeq(make([]step, 0, legs.countEdges()), router.listSteps(legs))
 }
 
 // getLongestName returns the name, as getName reads it from a road, that covers most of steps.
 func getLongestName(steps []step, getName func(*roadgraph.Road) string) string {
 	lengthsM := map[string]float64{}
-	longestName := ""
-	for _, current := range steps {
-		if name := getName(current.road); name != "" {
-			lengthsM[name] += current.lengthM
-			if lengthsM[name] > lengthsM[longestName] {
-				longestName = name
-			}
+	longestName, longestM, runM := "", 0.0, 0.0
+	for index, current := range steps {
+		runM += current.lengthM
+		if index+1 < len(steps) && steps[index+1].road == current.road {
+			continue
+		}
+		name := getName(current.road)
+		totalM := lengthsM[name] + runM
+		lengthsM[name], runM = totalM, 0
+		if name != "" && totalM > longestM {
+			longestName, longestM = name, totalM
 		}
 	}
 	return longestName

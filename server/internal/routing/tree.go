@@ -16,7 +16,7 @@ type Tree struct {
 // BuildTree searches from root as far as maxDuration, which counts Preferences.GetPenalty too.
 // The caller must Release the tree. The only error is the context's.
 func (router *Router) BuildTree(ctx context.Context, root Waypoint, direction Direction, preferences Preferences, maxDuration roadgraph.Duration) (*Tree, error) {
-	s := router.startSearch(ctx, direction, root.toSources(), router.getOpenZones(root, root), preferences)
+	s := router.startPlanner(ctx).startSearch(direction, root.toSources(), router.getOpenZones(root, root), preferences)
 	s.maxDuration = maxDuration
 	tree := &Tree{search: s}
 	for edge, isFound := s.settleNext(infiniteCost); isFound; edge, isFound = s.settleNext(infiniteCost) {

@@ -1,7 +1,6 @@
 package routing
 
 import (
-	"context"
 	"math"
 	"slices"
 
@@ -22,21 +21,20 @@ type ViaPoint struct {
 // viaFinder places the via points of one leg. It refers to steps by their index: the first stands for
 // the leg's start, the last for its end, and any other for that step's midpoint.
 type viaFinder struct {
-	ctx                      context.Context
-	router                   *Router
+	*planner
 	leg                      leg
 	steps                    []step
 	startsAtStop, endsAtStop bool
 }
 
 // findViaPoints returns points such that the fastest route through them follows legs.
-func (router *Router) findViaPoints(ctx context.Context, legs trip, steps []step) []ViaPoint {
+func (p *planner) findViaPoints(legs trip, steps []step) []ViaPoint {
 	var points []ViaPoint
 	for index, current := range legs {
-		finder := viaFinder{ctx, router, current, steps[:len(current.Edges)], index > 0, index < len(legs)-1}
+		finder := viaFinder{p, current, steps[:len(current.Edges)], index > 0, index < len(legs)-1}
 		for _, stepIndex := range finder.findViaSteps() {
 			via := finder.steps[stepIndex]
-			points = append(points, ViaPoint{router.graph.GetPointAt(via.edge, 0.5), via.offsetM + via.lengthM/2})
+			points = append(points, ViaPoint{p.graph.GetPointAt(via.edge, 0.5), via.offsetM + via.lengthM/2})
 		}
 		steps = steps[len(current.Edges):]
 	}
@@ -84,16 +82,19 @@ func (finder *viaFinder) findSkippedStep(from, to int) (via int, isNeeded bool) 
 		return 0, false
 	}
 	section := finder.steps[from : to+1]
-	fastest, err := finder.router.findTrip(finder.ctx, []Waypoint{finder.getWaypoint(from), finder.getWaypoint(to)}, Preferences{}, infiniteCost)
+	fastest, err := finder.findTrip([]Waypoint{finder.getWaypoint(from), finder.getWaypoint(to)}, Preferences{}, infiniteCost)
 	if err != nil || slices.EqualFunc(section, fastest[0].Edges, func(current step, edge roadgraph.EdgeID) bool { return current.edge == edge }) {
 		return 0, false
 	}
 
-	fastestEdges := newEdgeSet(slices.Values(fastest[0].Edges))
+	isOnFastest := make(map[roadgraph.EdgeID]bool, fastest.countEdges())
+	for _, edge := range fastest[0].Edges {
+		isOnFastest[edge] = true
+	}
 	var skippedM, longestM float64
 	for start := from + 1; start < to; start++ {
 		end := start
-		for end < to && !fastestEdges.has(finder.steps[end].edge) {
+		for end < to && !isOnFastest[finder.steps[end].edge] {
 			end++
 		}
 		lengthM := finder.steps[end].offsetM - finder.steps[start].offsetM
@@ -109,7 +110,7 @@ func (finder *viaFinder) findSkippedStep(from, to int) (via int, isNeeded bool) 
 
 // hasAddedFeature reports whether fastest meets an avoidable feature where it is off section.
 func (finder *viaFinder) hasAddedFeature(fastest trip, section []step) bool {
-	for current := range finder.router.listSteps(fastest) {
+	for current := range finder.listSteps(fastest) {
 		features := (current.road.Features | current.turnFeatures) & avoidableFeatures
 		if features != 0 && !slices.ContainsFunc(section, func(own step) bool { return own.edge == current.edge && own.turnFeatures == current.turnFeatures }) {
 			return true
@@ -123,7 +124,7 @@ func (finder *viaFinder) selectStep(start, end int) (best int, bestSuitability v
 	bestDistanceM := math.Inf(1)
 	for index := start; index < end; index++ {
 		current := finder.steps[index]
-		suitability := finder.router.viaSuitabilities[finder.router.graph.Edges[current.edge].Segment]
+		suitability := finder.viaSuitabilities[finder.graph.Edges[current.edge].Segment]
 		distanceM := math.Abs(current.offsetM + current.lengthM/2 - (finder.steps[start].offsetM+finder.steps[end].offsetM)/2)
 		if suitability > bestSuitability || suitability == bestSuitability && distanceM < bestDistanceM {
 			best, bestSuitability, bestDistanceM = index, suitability, distanceM
@@ -144,5 +145,5 @@ func (finder *viaFinder) getWaypoint(index int) Waypoint {
 	if isStop {
 		return Waypoint{position}
 	}
-	return finder.router.getUndirected(position)
+	return finder.getUndirected(position)
 }
