@@ -2,6 +2,8 @@ package osmimport
 
 import "layby/internal/roadgraph"
 
+const featuresWithoutUTurn = roadgraph.Highway | roadgraph.Ferry
+
 // addEdges adds an edge for each history of each open direction of each segment.
 func (b *builder) addEdges() {
 	graph := b.graph
@@ -47,18 +49,18 @@ func (b *builder) addTurns() {
 }
 
 // getPermittedExits returns the arms by which a car that arrived by from may leave. The U-turn is
-// among them only at a dead end, where there is no other.
+// among them only at a dead end: where nothing continues but a restricted road, a highway or a ferry.
 func (b *builder) getPermittedExits(at *junction, from arm, history []directedSegment) []arm {
 	var exits []arm
 	isDeadEnd := true
 	for _, to := range at.arms {
 		if to != from && to.isExit && b.nodes[at.node].access != accessDenied && b.rules.isPermitted(history, to.outbound) {
 			exits = append(exits, to)
-			// For through traffic, a public road that continues only as a private one is a dead end too.
-			isDeadEnd = isDeadEnd && (b.nodes[at.node].access != accessPublic || to.way.access > from.way.access)
+			isRestricted := b.nodes[at.node].access != accessPublic || to.way.access > from.way.access
+			isDeadEnd = isDeadEnd && (isRestricted || to.way.Features.HasAny(featuresWithoutUTurn))
 		}
 	}
-	if isDeadEnd && from.isExit && !from.way.Features.HasAny(roadgraph.Highway|roadgraph.Ferry) && b.rules.isPermitted(history, from.outbound) {
+	if isDeadEnd && from.isExit && !from.way.Features.HasAny(featuresWithoutUTurn) && b.rules.isPermitted(history, from.outbound) {
 		exits = append(exits, from)
 	}
 	return exits

@@ -48,16 +48,23 @@ func (router *Router) SnapPoint(point orb.Point) (Waypoint, error) {
 	return router.newWaypoint(nearest.Segment, nearest.Fraction), nil
 }
 
-// newWaypoint returns the point at fraction of a segment, on each of its connected edges.
+// newWaypoint returns the point at fraction of a segment, on each of its public edges or, if it has
+// none, on each of its connected ones.
 func (router *Router) newWaypoint(segmentID roadgraph.SegmentID, fraction float64) Waypoint {
 	segment := router.graph.Segments[segmentID]
-	waypoint := make(Waypoint, 0, segment.EndEdge-segment.FirstEdge)
-	for edge := segment.FirstEdge; edge < segment.EndEdge; edge++ {
-		if router.graph.Edges[edge].Component != 0 {
-			waypoint = append(waypoint, Position{edge, router.graph.ConvertFraction(edge, fraction)})
+	var public, accessOnly Waypoint
+	for id := segment.FirstEdge; id < segment.EndEdge; id++ {
+		edge, position := router.graph.Edges[id], Position{id, router.graph.ConvertFraction(id, fraction)}
+		if !edge.IsAccessOnly {
+			public = append(public, position)
+		} else if edge.Component != 0 {
+			accessOnly = append(accessOnly, position)
 		}
 	}
-	return waypoint
+	if public != nil {
+		return public
+	}
+	return accessOnly
 }
 
 // getUndirected returns the point at position, in every direction of its road.
@@ -80,7 +87,14 @@ type openZones struct {
 }
 
 func (router *Router) getOpenZones(start, end Waypoint) openZones {
-	return openZones{start: router.graph.GetSegment(start[0].Edge).AccessZone, end: router.graph.GetSegment(end[0].Edge).AccessZone}
+	return openZones{start: router.getAccessZone(start), end: router.getAccessZone(end)}
+}
+
+func (router *Router) getAccessZone(waypoint Waypoint) int32 {
+	if edge := waypoint[0].Edge; router.graph.Edges[edge].IsAccessOnly {
+		return router.graph.GetSegment(edge).AccessZone
+	}
+	return 0
 }
 
 func (zones openZones) hasEdge(graph *roadgraph.Graph, edge roadgraph.EdgeID) bool {

@@ -61,6 +61,10 @@ func TestRouteTurnsAroundAtDeadEnd(t *testing.T) {
 	assert.Equal(t, []string{"abcdefedcb"}, searchPaths(t, lineMap, "adb", fastest))
 }
 
+func TestRouteTurnsAroundAtAFerryTerminalWithoutBoarding(t *testing.T) {
+	assert.Equal(t, []string{"abcdcb"}, searchPaths(t, lineMap.WithWay("de", "route=ferry"), "acb", fastest))
+}
+
 func TestRouteReachesStopInTheDirectionThatSuitsTheNextLeg(t *testing.T) {
 	sketch := testmap.Map{
 		Sketch: `
