@@ -36,10 +36,10 @@ export function isOnlyCompletion(driveSession, driveSessions) {
   return completions.length === 1 && completions[0].id === driveSession.id;
 }
 
-/** @returns {'missingComfort' | 'noteTooLong' | null} */
-export function findReflectionError({ comfort, note }) {
+/** @returns {'comfort' | 'note' | null} */
+export function findInvalidReflectionField({ comfort, note }) {
   if (!comfort) {
-    return 'missingComfort';
+    return 'comfort';
   }
-  return countCodePoints(note) > MAX_TEXT_LENGTHS.reflectionNote ? 'noteTooLong' : null;
+  return countCodePoints(note) > MAX_TEXT_LENGTHS.reflectionNote ? 'note' : null;
 }

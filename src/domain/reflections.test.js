@@ -1,16 +1,16 @@
-import { findReflectionError, isOnlyCompletion, isReflectionPending } from './reflections';
+import { findInvalidReflectionField, isOnlyCompletion, isReflectionPending } from './reflections';
 
-describe('findReflectionError', () => {
+describe('findInvalidReflectionField', () => {
   it('requires a rating', () => {
-    expect(findReflectionError({ comfort: null, note: '' })).toBe('missingComfort');
+    expect(findInvalidReflectionField({ comfort: null, note: '' })).toBe('comfort');
   });
 
   it('accepts a note of 280 code points', () => {
-    expect(findReflectionError({ comfort: 1, note: '🚗'.repeat(280) })).toBeNull();
+    expect(findInvalidReflectionField({ comfort: 1, note: '🚗'.repeat(280) })).toBeNull();
   });
 
   it('rejects a note of 281 code points', () => {
-    expect(findReflectionError({ comfort: 1, note: 'é'.repeat(281) })).toBe('noteTooLong');
+    expect(findInvalidReflectionField({ comfort: 1, note: 'é'.repeat(281) })).toBe('note');
   });
 });
 

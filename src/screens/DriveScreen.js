@@ -63,8 +63,8 @@ function ParkedState({ step }) {
         />
       }
     >
-      <TipCard step={step} rotationOffset={1 + step.attempts} />
       {step.isStationary ? null : <ManualModeBanner />}
+      <TipCard step={step} rotationOffset={1 + step.attempts} />
       <LastReflectionCard stepId={step.id} />
       <ExpectedComfortField value={expectedComfort} onChange={setExpectedComfort} />
       {step.isStationary ? null : <StepRouteCard stepId={step.id} isOfferHidden />}

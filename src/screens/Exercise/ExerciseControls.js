@@ -42,7 +42,7 @@ export function ExerciseControls({ remainingS, isRunning, onTogglePause, onRepea
               label={t('player.repeat')}
               onPress={onRepeat}
             />
-            <Button label={t('common:actions.done')} onPress={onDone} />
+            <Button label={t('common:actions.done')} onPress={onDone} style={styles.done} />
           </ButtonRow>
         )}
       </View>
@@ -53,5 +53,6 @@ export function ExerciseControls({ remainingS, isRunning, onTogglePause, onRepea
 const styles = StyleSheet.create({
   countdown: { fontVariant: ['tabular-nums'] },
   actions: { minHeight: PAUSE_BUTTON_SIZE, justifyContent: 'flex-end' },
+  done: { minWidth: 132 },
   pause: { width: PAUSE_BUTTON_SIZE, height: PAUSE_BUTTON_SIZE, alignSelf: 'center' },
 });

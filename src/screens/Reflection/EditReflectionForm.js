@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 import { AppText } from '../../components/AppText';
 import { Banner } from '../../components/Banner';
-import { Hint } from '../../components/Hint';
 import { SaveButton } from '../../components/SaveButton';
 import { Screen } from '../../components/Screen/Screen';
 import { SegmentedControl } from '../../components/SegmentedControl';
@@ -46,25 +45,14 @@ export function EditReflectionForm({ driveSession }) {
   }
 
   return (
-    <Screen
-      footer={
-        <>
-          <Hint message={form.hint} />
-          <SaveButton onSave={handleSave} />
-        </>
-      }
-    >
+    <Screen ref={form.scrollRef} footer={<SaveButton onSave={handleSave} />}>
       <ReflectionHeader
         stepTitle={driveSession.stepTitle}
         titleKey="edit"
         subtitle={formatDay(driveSession.startedAt)}
         action={<DeleteDriveButton driveSession={driveSession} onDone={handleDone} />}
       />
-      <ReflectionFields
-        values={form.values}
-        expectedComfort={driveSession.expectedComfort}
-        onChange={form.updateValues}
-      />
+      <ReflectionFields form={form} expectedComfort={driveSession.expectedComfort} />
       <AppText variant="label">{t('reflection.outcomeLabel')}</AppText>
       <SegmentedControl
         label={t('reflection.outcomeLabel')}

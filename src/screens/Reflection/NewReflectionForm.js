@@ -48,9 +48,9 @@ export function NewReflectionForm({ mode, driveSession, draftId }) {
 
   return (
     <Screen
+      ref={form.scrollRef}
       footer={
         <>
-          <Hint message={form.hint} />
           {saving.error || draftError ? <Hint message={t('common:errors.saveFailed')} /> : null}
           <OutcomeButtons onChoose={saving.run} />
         </>
@@ -67,11 +67,7 @@ export function NewReflectionForm({ mode, driveSession, draftId }) {
         }
       />
       {mode === 'afterDrive' ? <SupportChips driveSession={driveSession} /> : null}
-      <ReflectionFields
-        values={form.values}
-        expectedComfort={driveSession.expectedComfort}
-        onChange={form.updateValues}
-      />
+      <ReflectionFields form={form} expectedComfort={driveSession.expectedComfort} />
     </Screen>
   );
 }

@@ -1,21 +1,19 @@
-import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
-import { findReflectionError } from '../../domain/reflections';
+import { useRef, useState } from 'react';
+import { findInvalidReflectionField } from '../../domain/reflections';
 import { normalizeText } from '../../domain/text';
 
 /**
- * Holds the rating and the note. `submit` returns them as they are stored, or null when
- * they cannot be saved, in which case `hint` says why.
+ * Holds the state of ReflectionFields; pass `scrollRef` to their Screen. `submit` returns the
+ * values as they are stored, or scrolls to the field that prevents the save and returns null.
  */
 export function useReflectionForm(initialValues, onChange) {
-  const { t } = useTranslation('drive');
+  const scrollRef = useRef(null);
+  const offsetsByFieldRef = useRef({});
   const [values, setValues] = useState({
     comfort: initialValues?.comfort ?? null,
     note: initialValues?.note ?? '',
   });
   const [isSubmitted, setIsSubmitted] = useState(false);
-  const reflection = { comfort: values.comfort, note: normalizeText(values.note) };
-  const errorCode = findReflectionError(reflection);
 
   function updateValues(patch) {
     const nextValues = { ...values, ...patch };
@@ -23,11 +21,20 @@ export function useReflectionForm(initialValues, onChange) {
     onChange?.(nextValues);
   }
 
-  function submit() {
-    setIsSubmitted(true);
-    return errorCode ? null : reflection;
+  function recordFieldLayout(field, { nativeEvent }) {
+    offsetsByFieldRef.current[field] = nativeEvent.layout.y;
   }
 
-  const hint = isSubmitted && errorCode ? t(`reflection.hints.${errorCode}`) : null;
-  return { values, hint, updateValues, submit };
+  function submit() {
+    const reflection = { comfort: values.comfort, note: normalizeText(values.note) };
+    const invalidField = findInvalidReflectionField(reflection);
+    setIsSubmitted(true);
+    if (invalidField) {
+      scrollRef.current.scrollTo({ y: offsetsByFieldRef.current[invalidField] });
+      return null;
+    }
+    return reflection;
+  }
+
+  return { scrollRef, values, isSubmitted, updateValues, recordFieldLayout, submit };
 }
