@@ -17,14 +17,23 @@ func buildBrookLine() orb.LineString {
 	})
 }
 
+func buildCreekLine() orb.LineString {
+	return buildCurve(orb.LineString{{-3620, 230}, {-3800, 170}, {-4000, 230}, {-4300, 400}, {-4700, 330}, {-5300, 520}, {-6500, 400}})
+}
+
 func (t *town) addLandscape() {
 	riverLine := buildRiverLine()
 	t.addWay(buildBuffer(riverLine, 400), tagMap{"landuse": "meadow"})
 	t.addWay(buildBuffer(riverLine, 210), tagMap{"natural": "water", "water": "river"})
 	t.addWay(buildBuffer(buildBrookLine(), 150), tagMap{"landuse": "meadow"})
 	t.addWay(buildBrookLine(), tagMap{"waterway": "stream", "name": "Willow Brook"})
+	t.addWay(buildCreekLine(), tagMap{"waterway": "stream", "name": "Stony Creek"})
 
 	for _, area := range []way{
+		{
+			orb.LineString{{-3690, 210}, {-3580, 160}, {-3480, 220}, {-3530, 320}, {-3650, 300}},
+			tagMap{"natural": "water", "water": "pond"},
+		},
 		{
 			orb.LineString{{-2340, 560}, {-1950, 520}, {-1620, 620}, {-1640, 960}, {-2000, 980}, {-2350, 900}},
 			tagMap{"leisure": "park", "name": "Willow Pond Park"},

@@ -10,8 +10,9 @@ import (
 )
 
 const (
-	houseSpacingM = 45
-	houseSetbackM = 16
+	firstHouseNumber = 10
+	houseSpacingM    = 45
+	houseSetbackM    = 16
 	// riverClearanceM keeps houses off the river, its meadows and its bridges.
 	riverClearanceM = 330
 )
@@ -87,9 +88,10 @@ func (t *town) addAddresses() {
 	riverLine := buildRiverLine()
 	for _, roadName := range slices.Sorted(maps.Keys(t.roadLines)) {
 		line := t.roadLines[roadName]
-		for number := 1; number < int(planar.Length(line)/houseSpacingM); number++ {
+		for index := range int(planar.Length(line)/houseSpacingM) - 1 {
+			number := firstHouseNumber + index
 			side := float64(1 - 2*(number%2))
-			point := getPointAt(line, float64(number*houseSpacingM), side*houseSetbackM)
+			point := getPointAt(line, float64((index+1)*houseSpacingM), side*houseSetbackM)
 			if planar.DistanceFrom(riverLine, point) > riverClearanceM {
 				t.addNode(point, tagMap{"addr:housenumber": strconv.Itoa(number), "addr:street": roadName})
 			}

@@ -12,7 +12,7 @@ type road struct {
 }
 
 var roads = []road{
-	{"Mill Street", "primary", "30 mph", orb.LineString{
+	{"Mill Street", "primary", "35 mph", orb.LineString{
 		{-4600, -300}, {-4000, -460}, {-3350, -420}, {-2380, -380}, {-1420, -260}, {-520, -120},
 		{430, 40}, {1250, 160}, {2080, 330}, {2950, 520}, {3750, 620}, {4600, 850},
 	}},
@@ -43,10 +43,10 @@ var roads = []road{
 
 	// East bank
 	{"Water Street", "tertiary", "25 mph", orb.LineString{{480, -950}, {430, 40}, {480, 1000}, {360, 1600}, {250, 2150}}},
-	{"Market Street", "secondary", "30 mph", orb.LineString{{1650, -2600}, {1520, -1750}, {1350, -950}, {1250, 160}, {1180, 1050}, {1000, 2130}}},
+	{"Market Street", "secondary", "25 mph", orb.LineString{{1650, -2600}, {1520, -1750}, {1350, -950}, {1250, 160}, {1180, 1050}, {1000, 2130}}},
 	{"Highland Avenue", "tertiary", "30 mph", orb.LineString{{2200, -700}, {2080, 330}, {1980, 1180}, {1950, 2080}}},
 	{"Quarry Road", "secondary", "35 mph", orb.LineString{{2900, -350}, {2950, 520}, {2800, 1300}}},
-	{"Foundry Road", "tertiary", "30 mph", orb.LineString{{480, -950}, {1350, -950}, {2200, -700}, {2900, -350}}},
+	{"Foundry Road", "tertiary", "25 mph", orb.LineString{{480, -950}, {1350, -950}, {2200, -700}, {2900, -350}}},
 	{"Station Road", "tertiary", "30 mph", orb.LineString{{480, 1000}, {1180, 1050}, {1980, 1180}, {2800, 1300}}},
 	{"Marina Way", "unclassified", "25 mph", orb.LineString{{850, -2620}, {1250, -2720}, {1650, -2600}, {2300, -2800}, {2900, -3200}}},
 	{"Upper Falls Road", "unclassified", "40 mph", orb.LineString{{250, 2150}, {150, 2700}, {330, 3200}, {700, 3700}}},
@@ -64,7 +64,8 @@ func (t *town) addRoads() {
 		}
 		t.addRoad(road.name, buildCurve(road.controlPoints), tags)
 	}
-	t.addBridge("Willow Avenue", buildBrookLine(), 45, "Willow Brook bridge")
+	t.addBridge("Apple Farm Road", buildCreekLine(), 35, "Stony Creek bridge")
+	t.addBridge("Willow Avenue", buildBrookLine(), 60, "Willow Brook bridge")
 	t.addBridge("Mill Street", buildRiverLine(), 260, "Mill Street bridge")
 	t.addBridge("North Road", buildRiverLine(), 620, "North Road bridge")
 	t.tagSection(orb.Point{1500, 2125}, 420, tagMap{"tunnel": "yes", "layer": "-1", "tunnel:name": "Beacon Hill tunnel"})
