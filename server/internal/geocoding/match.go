@@ -66,7 +66,9 @@ func matchName(q query, nameWords []string, c candidate) (match, bool) {
 		}
 	}
 	m.addMissingWords(nameWords)
-	return m, hasNameWord && m.correctionCount <= maxCorrectionCount
+	// A misspelt part of a name, with the rest of the query taken as its locality, fits too many places.
+	isGuess := m.correctionCount > 0 && !m.isComplete && m.endsInContext && !m.hasHouseNumber
+	return m, hasNameWord && m.correctionCount <= maxCorrectionCount && !isGuess
 }
 
 // isNumberInName tells "Route 9" and "14 Street" from "9 Route 9" and "14 14th Street".

@@ -93,7 +93,7 @@ func TestSearchFindsNothingForNonsense(t *testing.T) {
 	searcher := importTwoTowns(t)
 	for _, query := range []string{
 		"qzxv wkjh", "14 Zzyqx Street", "Flurbnix Park", "Riverside Park Flurbnix", "%%% ___", "the of", "' | !:*", "\x00",
-		"Rivrside Prak", "200 Massachusetts Avenue Northeast", "3 Orchard Lane West", "Wellco 9th Street", "Terminus",
+		"Rivrside Prak", "200 Massachusetts Avenue Northeast", "3 Orchard Lane West", "Wellco 9th Street", "Terminus", "Riversides Ashford",
 	} {
 		assert.Empty(t, searchPlaces(t, searcher, query), query)
 	}
