@@ -1,3 +1,5 @@
+import { getDistanceM } from './routeGeometry';
+
 export const AVOIDABLE_FEATURES = [
   'highway',
   'bridge',
@@ -27,6 +29,9 @@ const DEFAULT_PRACTICE_SITUATION = 'afterIncident';
 // A shorter bridge or tunnel is no longer than the gap between two side roads.
 const MIN_ENCLOSED_STRUCTURE_DURATION_S = 45;
 
+// The two carriageways of one structure differ a little in length and position.
+const CARRIAGEWAY_TOLERANCE_M = 40;
+
 /**
  * Returns the road features in drawing order: longest first, so that a bridge shows above the
  * highway that it carries. A toll is reduced to its start, or it would hide that highway.
@@ -51,11 +56,32 @@ export function getPracticeSituation(type) {
   return SITUATION_BY_FEATURE[type] ?? DEFAULT_PRACTICE_SITUATION;
 }
 
+/** Returns the highest mapped limit, unless a highway without one would make it far too low. */
+export function getTopLimitKph({ features, maxSpeedLimitKph }) {
+  const hasUnmappedHighway = features.some(
+    ({ type, speedLimitKph }) => type === 'highway' && !speedLimitKph,
+  );
+  return hasUnmappedHighway ? undefined : maxSpeedLimitKph;
+}
+
+/** Reports whether features are one structure, crossed once in each direction. */
+function isReturnCrossing(features) {
+  const [outward, inward] = features;
+  return (
+    features.length === 2 &&
+    isStructure(outward.type) &&
+    outward.name === inward.name &&
+    Math.abs(outward.lengthM - inward.lengthM) <= CARRIAGEWAY_TOLERANCE_M &&
+    getDistanceM(outward, inward) <= outward.lengthM + CARRIAGEWAY_TOLERANCE_M
+  );
+}
+
 function summarizeType(features, type) {
   const matches = features.filter(feature => feature.type === type);
   return {
     type,
     count: matches.length,
+    isReturnCrossing: isReturnCrossing(matches),
     lengthM: matches.reduce((total, { lengthM }) => total + lengthM, 0),
     durationS: matches.reduce((total, { durationS }) => total + durationS, 0),
     maxDurationS: Math.max(0, ...matches.map(({ durationS }) => durationS)),

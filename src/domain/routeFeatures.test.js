@@ -1,14 +1,24 @@
 import {
   findLongestStretchWithoutExit,
+  getTopLimitKph,
   listDrawnFeatures,
   summarizeFeatures,
   summarizeUnavoidableFeatures,
 } from './routeFeatures';
 
 const SPEED_MPS = 10;
+const METERS_PER_DEGREE = 110_574;
 
 function createFeature(type, offsetM, lengthM = 0) {
-  return { type, offsetM, lengthM, offsetS: offsetM / SPEED_MPS, durationS: lengthM / SPEED_MPS };
+  return {
+    type,
+    lat: offsetM / METERS_PER_DEGREE,
+    lng: 0,
+    offsetM,
+    lengthM,
+    offsetS: offsetM / SPEED_MPS,
+    durationS: lengthM / SPEED_MPS,
+  };
 }
 
 const listTypes = items => items.map(({ type }) => type);
@@ -36,6 +46,17 @@ describe('summarizeFeatures', () => {
     expect(listTypes(summaries)).toEqual(['bridge', 'highway', 'toll']);
   });
 
+  it.each([
+    ['the same bridge from its far end', 300, true],
+    ['another bridge of the same length', 2000, false],
+  ])('tells whether %s is a return crossing', (_, secondOffsetM, isReturnCrossing) => {
+    const bridges = [100, secondOffsetM].map(offsetM => createFeature('bridge', offsetM, 200));
+
+    expect(summarizeFeatures({ features: bridges, flags: [] }, [])).toMatchObject([
+      { isReturnCrossing },
+    ]);
+  });
+
   it('includes a flag that has no feature', () => {
     expect(listTypes(summarizeFeatures({ features: [], flags: ['ferry'] }, []))).toEqual(['ferry']);
   });
@@ -45,6 +66,14 @@ it('measures what could not be avoided', () => {
   expect(summarizeUnavoidableFeatures({ features, unavoidableFeatures: ['bridge'] })).toMatchObject(
     [{ type: 'bridge', count: 2, lengthM: 800 }],
   );
+});
+
+it('gives the top limit of a route without a highway', () => {
+  expect(getTopLimitKph({ features: [], maxSpeedLimitKph: 40 })).toBe(40);
+});
+
+it('withholds the top limit when a highway has no mapped limit', () => {
+  expect(getTopLimitKph({ features, maxSpeedLimitKph: 40 })).toBeUndefined();
 });
 
 it('draws bridges and tolls above their highway', () => {

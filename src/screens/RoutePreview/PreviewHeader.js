@@ -2,6 +2,7 @@ import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '../../components/AppText';
+import { getTopLimitKph } from '../../domain/routeFeatures';
 import { convertDuration, convertLength, convertSpeed } from '../../domain/units';
 import { useUnitFormats } from '../../hooks/useUnitFormats';
 import { createStylesHook } from '../../theme';
@@ -12,6 +13,7 @@ export function PreviewHeader({ route, name }) {
   const { t } = useTranslation('routes');
   const styles = useStyles();
   const { unitSystem } = useUnitFormats();
+  const topLimitKph = getTopLimitKph(route);
 
   return (
     <>
@@ -31,10 +33,10 @@ export function PreviewHeader({ route, name }) {
           label={t('preview.distance')}
           quantities={[convertLength(route.distanceM, unitSystem)]}
         />
-        {route.maxSpeedLimitKph ? (
+        {topLimitKph ? (
           <Figure
             label={t('preview.topLimit')}
-            quantities={[convertSpeed(route.maxSpeedLimitKph, unitSystem)]}
+            quantities={[convertSpeed(topLimitKph, unitSystem)]}
           />
         ) : null}
       </View>

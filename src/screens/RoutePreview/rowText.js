@@ -18,6 +18,7 @@ export function describeRow(t, formats, row) {
     detail: joinFacts([
       note?.text,
       !isNameDescriptive && name,
+      type === 'parking' && !name && t('facts.unnamedParking'),
       hasExtent(type) && describeExtent(t, formats, row),
       laneCount && t('facts.lanes', { count: laneCount }),
       speedLimitKph && t('facts.speedLimit', { speed: formats.formatSpeed(speedLimitKph) }),

@@ -31,10 +31,14 @@ function describeCount(t, { type, count }) {
 
 /** "Bridge · 20 sec", "3 bridges · longest 45 sec" or "Highway · 6 min". */
 export function describeFeatureSummary(t, formats, summary) {
-  const { type, count, durationS, maxDurationS } = summary;
+  const { type, count, durationS, maxDurationS, isReturnCrossing } = summary;
+  const longest = { duration: formats.formatDuration(maxDurationS) };
+  if (isReturnCrossing) {
+    return joinFacts([t(`features.${type}.name`), t('facts.eachWay', longest)]);
+  }
   const duration =
     isStructure(type) && count > 1
-      ? t('facts.longest', { duration: formats.formatDuration(maxDurationS) })
+      ? t('facts.longest', longest)
       : formats.formatDuration(durationS);
   return joinFacts([describeCount(t, summary), hasExtent(type) && count > 0 && duration]);
 }

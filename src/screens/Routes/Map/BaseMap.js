@@ -11,7 +11,8 @@ import { createStylesHook, useTheme } from '../../../theme';
 import { PlainMapView } from './PlainMapView';
 
 const ATTRIBUTION_URL = 'https://www.openstreetmap.org/copyright';
-const SIDE_PADDING = 52;
+const SIDE_PADDING = 40;
+const CREDIT_PADDING = 6;
 
 /** The street map, or a plain background without a key or a connection, with the data's credit. */
 export function BaseMap(mapProps) {
@@ -28,7 +29,7 @@ export function BaseMap(mapProps) {
     () => ({
       top: insets.top,
       right: SIDE_PADDING,
-      bottom: radii.sheet,
+      bottom: radii.sheet + CREDIT_PADDING,
       left: SIDE_PADDING,
     }),
     [insets.top, radii],

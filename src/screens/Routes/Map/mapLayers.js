@@ -71,6 +71,8 @@ export function buildFocusLayers(row, path, palette) {
     return { lines: [], markers: [] };
   }
   const { type, offsetM, lengthM, note } = row;
+  // A note or a car park lies beside the route.
+  const { lat, lng } = note ?? (type === 'parking' ? row : path.getCoordinate(offsetM));
   const surroundings = path.sliceCoordinates({
     offsetM: offsetM - FOCUS_MARGIN_M,
     lengthM: lengthM + 2 * FOCUS_MARGIN_M,
@@ -82,7 +84,7 @@ export function buildFocusLayers(row, path, palette) {
         : [],
     markers: TYPES_WITH_OWN_MARKER.includes(type)
       ? []
-      : [buildIconMarker('focus', type, path.getCoordinate(offsetM))],
-    visibleCoordinates: note ? [...surroundings, note] : surroundings,
+      : [buildIconMarker('focus', type, { lat, lng })],
+    visibleCoordinates: [...surroundings, { lat, lng }],
   };
 }
