@@ -1,0 +1,116 @@
+import fc from 'fast-check';
+import { restoreTimeZone, setTimeZone } from '../../dev/testing/timeZone';
+import { isInQuietHours } from './quietHours';
+import { DAYS_OF_WEEK, getReminderTimes } from './reminders';
+import { getTimeOfDay } from './timeOfDay';
+
+const IOS_NOTIFICATION_LIMIT = 64;
+const OVERNIGHT = { quietStart: '22:00', quietEnd: '07:00' };
+const DAILY_PROFILE = {
+  remindersOn: true,
+  reminderDays: DAYS_OF_WEEK,
+  reminderTime: '10:00',
+  quietHours: null,
+};
+
+function getTimes(nowText, { isDriving = false, ...profileFields } = {}) {
+  const profile = { ...DAILY_PROFILE, ...profileFields };
+  return getReminderTimes({ profile, now: new Date(nowText), isDriving });
+}
+
+function expectFirstTimes(times, ...expectedTexts) {
+  expect(times.slice(0, expectedTexts.length)).toEqual(expectedTexts.map(text => new Date(text)));
+}
+
+afterEach(restoreTimeZone);
+
+it('returns nothing while reminders are off', () => {
+  expect(getTimes('2027-01-09T09:00', { remindersOn: false })).toEqual([]);
+});
+
+it('returns only the chosen days', () => {
+  const times = getTimes('2027-01-09T09:00', { reminderDays: [2, 6] });
+
+  expectFirstTimes(times, '2027-01-09T10:00', '2027-01-12T10:00', '2027-01-16T10:00');
+});
+
+it('omits a time that would pass while it is being scheduled', () => {
+  expectFirstTimes(getTimes('2027-01-09T09:59:59'), '2027-01-10T10:00');
+});
+
+it('keeps the reminder of yesterday that quiet hours moved to this morning', () => {
+  const fields = { reminderDays: [5], reminderTime: '23:00', quietHours: OVERNIGHT };
+
+  expectFirstTimes(getTimes('2027-01-09T06:00', fields), '2027-01-09T07:00', '2027-01-16T07:00');
+});
+
+it('omits only the next twelve hours during a drive', () => {
+  expectFirstTimes(getTimes('2027-01-09T09:00', { isDriving: true }), '2027-01-10T10:00');
+});
+
+describe('at a daylight saving change', () => {
+  beforeEach(() => setTimeZone('America/New_York'));
+
+  it('keeps the local time when the clocks go forward', () => {
+    expectFirstTimes(getTimes('2027-03-13T09:00'), '2027-03-13T15:00Z', '2027-03-14T14:00Z');
+  });
+
+  it('keeps the local time when the clocks go back', () => {
+    expectFirstTimes(getTimes('2027-11-06T09:00'), '2027-11-06T14:00Z', '2027-11-07T15:00Z');
+  });
+
+  it('moves a time in the skipped hour forward', () => {
+    const times = getTimes('2027-03-14T00:00', { reminderTime: '02:30' });
+
+    expectFirstTimes(times, '2027-03-14T03:30-04:00', '2027-03-15T02:30-04:00');
+  });
+
+  it('returns a time in the repeated hour once', () => {
+    const times = getTimes('2027-11-07T00:00', { reminderTime: '01:30' });
+
+    expectFirstTimes(times, '2027-11-07T01:30-04:00', '2027-11-08T01:30-05:00');
+  });
+
+  it('ends the quiet hours of that night at the local quietEnd', () => {
+    const times = getTimes('2027-03-13T12:00', { reminderTime: '23:00', quietHours: OVERNIGHT });
+
+    expectFirstTimes(times, '2027-03-14T07:00-04:00');
+  });
+});
+
+describe.each(['Europe/London', 'America/Los_Angeles', 'Australia/Lord_Howe'])('in %s', zone => {
+  const timeOfDay = fc
+    .integer({ min: 0, max: 24 * 60 - 1 })
+    .map(minutes => new Date(minutes * 60_000).toISOString().slice(11, 16));
+  const inputs = fc.record({
+    now: fc.date({ min: new Date('2027-01-01'), max: new Date('2029-01-01'), noInvalidDate: true }),
+    reminderTime: timeOfDay,
+    quietHours: fc.record({ quietStart: timeOfDay, quietEnd: timeOfDay }),
+  });
+
+  function assertForAllInputs(assertTimes) {
+    setTimeZone(zone);
+    fc.assert(
+      fc.property(inputs, ({ now, ...fields }) => assertTimes(getTimes(now, fields), fields)),
+      { seed: 6, numRuns: 40 },
+    );
+  }
+
+  it('returns no time inside quiet hours', () => {
+    assertForAllInputs((times, { quietHours }) => {
+      expect(times.filter(time => isInQuietHours(getTimeOfDay(time), quietHours))).toEqual([]);
+    });
+  });
+
+  it('returns no time twice', () => {
+    assertForAllInputs(times => {
+      expect(new Set(times.map(Number)).size).toBe(times.length);
+    });
+  });
+
+  it('returns no more times than iOS keeps', () => {
+    assertForAllInputs(times => {
+      expect(times.length).toBeLessThanOrEqual(IOS_NOTIFICATION_LIMIT);
+    });
+  });
+});
