@@ -4,5 +4,4 @@ export const queryKeys = {
   routeSearch: request => ['routeSearch', request],
   practiceRoutes: request => ['practiceRoutes', request],
   account: authSessionId => ['account', authSessionId],
-  notificationPermission: ['notificationPermission'],
 };

@@ -66,7 +66,7 @@ export function RecoveryKeyScreen({ navigation }) {
         label={t('recoveryKey.save')}
         onPress={copying.run}
       />
-      <Hint message={copying.error && t('recoveryKey.shareFailed')} />
+      <Hint message={copying.error ? t('recoveryKey.shareFailed') : null} />
       <AppText variant="caption" color="textSecondary" align="center">
         {t('recoveryKey.advice')}
       </AppText>

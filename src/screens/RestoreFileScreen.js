@@ -41,7 +41,7 @@ export function RestoreFileScreen() {
     <Screen
       footer={
         <>
-          <Hint message={cause && t('restoreFile.failed', { cause })} />
+          <Hint message={cause ? t('restoreFile.failed', { cause }) : null} />
           <Button
             icon={FileUp}
             label={t('restoreFile.choose')}

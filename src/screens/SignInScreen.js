@@ -53,7 +53,6 @@ export function SignInScreen({ navigation, route }) {
         autoCapitalize="none"
         autoComplete="email"
         autoCorrect={false}
-        enterKeyHint="send"
         inputMode="email"
         value={text}
         hint={isSubmitted ? hint : null}

@@ -19,7 +19,7 @@ export function OtherPhonesRow({ accountQuery: { data: account, refetch } }) {
     <ConfirmRow
       icon={LogOut}
       textKey="otherPhones"
-      subtitle={account && t('otherPhones.count', { count: account.otherSessionCount })}
+      subtitle={account ? t('otherPhones.count', { count: account.otherSessionCount }) : null}
       onConfirm={handleConfirm}
     />
   );

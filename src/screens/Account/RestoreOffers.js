@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { useQuery } from '@tanstack/react-query';
 import Bell from 'lucide-react-native/icons/bell';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import { useTranslation } from 'react-i18next';
@@ -8,11 +7,11 @@ import { useSelector } from 'react-redux';
 import { GroupLabel } from '../../components/GroupLabel';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
+import { useNotificationPermission } from '../../hooks/useNotificationPermission';
 import { selectIsRouteSyncOn } from '../../store/accountSelectors';
 import { selectProfile } from '../../store/selectors';
 import { OtherPhonesRow } from './OtherPhonesRow';
 import { useAccount } from './useAccount';
-import { useNotificationPermission } from './useNotificationPermission';
 
 /** Offers what a sync cannot bring to a new phone. */
 export function RestoreOffers() {
