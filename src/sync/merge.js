@@ -1,5 +1,3 @@
-import isEqual from 'fast-deep-equal';
-
 /** @typedef {import('../data/recordTypes').SyncRecord} SyncRecord */
 
 export function createTombstone({ type, id }) {
@@ -30,5 +28,10 @@ export function mergeRecords(local, remote) {
 }
 
 export function hasSameVersions(left, right) {
-  return left.deleted === right.deleted && isEqual(left.versions, right.versions);
+  const fields = Object.keys(left.versions);
+  return (
+    left.deleted === right.deleted &&
+    fields.length === Object.keys(right.versions).length &&
+    fields.every(field => left.versions[field] === right.versions[field])
+  );
 }
