@@ -33,7 +33,7 @@ func (h *Handler) SearchPracticeRoutes(ctx context.Context, request api.SearchPr
 
 	ctx, cancel := context.WithTimeout(ctx, searchTimeout)
 	defer cancel()
-	routes, err := practice.FindLoops(ctx, currentMap.Router, loopRequest)
+	routes, err := currentMap.LoopFinder.FindLoops(ctx, loopRequest)
 	if errors.Is(err, practice.ErrNoFeature) {
 		return nil, apperror.New(apperror.NoPracticeFeature, "%s: %v", featureField, err).WithField(featureField)
 	}

@@ -14,6 +14,7 @@ import (
 	"gorm.io/gorm"
 
 	"layby/internal/apperror"
+	"layby/internal/practice"
 	"layby/internal/routing"
 )
 
@@ -33,7 +34,8 @@ func (Metadata) TableName() string { return "maps" }
 // Map is a loaded map. It never changes, so a request may keep it across a replacement.
 type Map struct {
 	Metadata
-	Router *routing.Router
+	Router     *routing.Router
+	LoopFinder *practice.Finder
 }
 
 // Store holds the current map of one replica.
@@ -73,7 +75,8 @@ func (s *Store) Refresh(ctx context.Context) error {
 	if err != nil {
 		return err
 	}
-	s.current.Store(&Map{Metadata: *metadata, Router: routing.NewRouter(graph)})
+	router := routing.NewRouter(graph)
+	s.current.Store(&Map{Metadata: *metadata, Router: router, LoopFinder: practice.NewFinder(router)})
 	return nil
 }
 

@@ -46,7 +46,7 @@ func (p *planner) extendLoop(shortest loop) (loop, error) {
 func (p *planner) listDetours(l loop) ([]ratedLoop, error) {
 	fixed := l.edges[:l.fixedCount]
 	fixedMeasures := p.measureFromOrigin(fixed)
-	remainingS := (max(p.targetDurationS, l.durationS) - fixedMeasures.durationS) * p.goal.roads.reachFactor
+	remainingS := (max(p.targetDurationS, l.durationS) - fixedMeasures.durationS) * p.roads.reachFactor
 	onward, err := p.buildOnwardTree(fixed, remainingS*detourReachRatio)
 	if err != nil {
 		return nil, err

@@ -27,49 +27,45 @@ const (
 	SituationNight             Situation = "night"
 )
 
+var featuresBySituation = map[Situation][]roadgraph.FeatureSet{
+	SituationBridges:           {roadgraph.Bridge},
+	SituationHighways:          {roadgraph.Highway},
+	SituationMerging:           {roadgraph.Merge},
+	SituationBusyIntersections: {roadgraph.TrafficSignals, roadgraph.Roundabout, roadgraph.CrossTrafficTurn},
+}
+
 // goal says what some of a request's loops must contain.
 type goal struct {
 	// feature is 0 for a loop on quiet streets.
-	feature   roadgraph.FeatureSet
-	loopCount int
-	roads     roadProfile
+	feature     roadgraph.FeatureSet
+	loopCount   int
+	isOnHighway bool
 	// listPassages may return passages that outbound does not reach.
 	listPassages func(outbound *routing.Tree) []passage
 }
 
 // listGoals leaves out a goal whose feature is nowhere on the map.
 func (s *search) listGoals(request Request) []goal {
-	if request.Target != nil {
+	switch features := featuresBySituation[request.Situation]; {
+	case request.Target != nil:
 		return s.listTargetGoals(*request.Target)
-	}
-	switch request.Situation {
-	case SituationBridges:
-		return s.listFeatureGoals(roadgraph.Bridge)
-	case SituationHighways:
-		return s.listFeatureGoals(roadgraph.Highway)
-	case SituationMerging:
-		return s.listFeatureGoals(roadgraph.Merge)
-	case SituationBusyIntersections:
-		return s.listFeatureGoals(roadgraph.TrafficSignals, roadgraph.Roundabout, roadgraph.CrossTrafficTurn)
-	case SituationParking:
-		return listFixedGoals(roadgraph.Parking, s.listCarParkPassages(s.listPracticeCarParks(request.Origin)))
-	case SituationNight:
-		return []goal{{loopCount: maxLoopCount, roads: litRoads, listPassages: s.listQuietPassages}}
+	case request.Situation == SituationParking:
+		return s.listFixedGoals(roadgraph.Parking, s.listCarParkPassages(s.listPracticeCarParks(request.Origin)))
+	case len(features) > 0:
+		return s.listFeatureGoals(features)
 	default:
-		return []goal{{loopCount: maxLoopCount, roads: quietRoads, listPassages: s.listQuietPassages}}
+		return []goal{{loopCount: maxLoopCount, listPassages: listQuietPassages}}
 	}
 }
 
 // listFeatureGoals shares maxLoopCount among features.
-func (s *search) listFeatureGoals(features ...roadgraph.FeatureSet) []goal {
+func (s *search) listFeatureGoals(features []roadgraph.FeatureSet) []goal {
 	var goals []goal
 	for _, feature := range features {
-		isMapped := slices.ContainsFunc(s.graph.Roads, func(road roadgraph.Road) bool { return road.Features.HasAny(feature) }) ||
-			slices.ContainsFunc(s.graph.Turns, func(turn roadgraph.Turn) bool { return turn.Features.HasAny(feature) })
-		if !isMapped {
+		if !s.mappedFeatures.HasAny(feature) {
 			continue
 		}
-		goals = append(goals, goal{feature, maxLoopCount / len(features), ordinaryRoads, func(outbound *routing.Tree) []passage {
+		goals = append(goals, goal{feature, maxLoopCount / len(features), feature.HasAny(highwayFeatures), func(outbound *routing.Tree) []passage {
 			passages := s.findPassages(feature, slices.Concat(s.listOriginEdges(), outbound.Edges()))
 			return slices.DeleteFunc(passages, func(p passage) bool { return !s.isWorthPractising(feature, p) })
 		}})
@@ -77,11 +73,12 @@ func (s *search) listFeatureGoals(features ...roadgraph.FeatureSet) []goal {
 	return goals
 }
 
-func listFixedGoals(feature roadgraph.FeatureSet, passages []passage) []goal {
+func (s *search) listFixedGoals(feature roadgraph.FeatureSet, passages []passage) []goal {
 	if len(passages) == 0 {
 		return nil
 	}
-	return []goal{{feature, maxLoopCount, ordinaryRoads, func(*routing.Tree) []passage { return passages }}}
+	isOnHighway := slices.ContainsFunc(passages[0].edges, func(edge roadgraph.EdgeID) bool { return s.graph.GetRoad(edge).Features.HasAny(roadgraph.Highway) })
+	return []goal{{feature, maxLoopCount, isOnHighway, func(*routing.Tree) []passage { return passages }}}
 }
 
 func (s *search) isWorthPractising(feature roadgraph.FeatureSet, p passage) bool {

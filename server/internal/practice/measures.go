@@ -29,7 +29,7 @@ func (p *planner) addMeasures(m measures, edges []roadgraph.EdgeID) measures {
 		lengthM := float64(p.graph.GetSegment(edge).LengthM)
 		m.lengthM += lengthM
 		m.durationS += (p.graph.Edges[edge].Duration + turn.Duration).Seconds()
-		m.penaltyS += p.goal.roads.getRatio(road) * p.graph.Edges[edge].Duration.Seconds()
+		m.penaltyS += p.roads.getRatio(road) * p.graph.Edges[edge].Duration.Seconds()
 		if road.Features.HasAny(confiningFeatures) {
 			m.exposureM += lengthM
 			m.confinedM += lengthM

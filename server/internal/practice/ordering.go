@@ -27,7 +27,9 @@ func (p *planner) orderRoutes(loops []describedLoop) []routing.Route {
 	})
 	var routes []routing.Route
 	for index, l := range loops {
-		if !slices.ContainsFunc(loops[:index], func(other describedLoop) bool { return p.isNearCopy(l.edges, other.edges) }) {
+		isCopy := slices.ContainsFunc(loops[:index], func(other describedLoop) bool { return p.isNearCopy(l.edges, other.edges) })
+		// Staying on to a later exit is a different practice, however similar the rest is.
+		if !isCopy || p.goal.feature.HasAny(highwayFeatures) {
 			routes = append(routes, l.route)
 		}
 	}

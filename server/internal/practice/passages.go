@@ -86,7 +86,7 @@ func isPartOf(feature roadgraph.FeatureSet, road *roadgraph.Road) bool {
 }
 
 // listQuietPassages returns single edges of minor roads, in every direction from the origin.
-func (s *search) listQuietPassages(outbound *routing.Tree) []passage {
+func listQuietPassages(outbound *routing.Tree) []passage {
 	var passages []passage
 	for _, farEdge := range sampleFromStart(outbound.Edges()) {
 		path := outbound.GetEdgesTo(farEdge)

@@ -12,10 +12,8 @@ const sampleCount = 300
 // planner builds the loops of one goal within the reach of two trees.
 type planner struct {
 	*search
-	goal        goal
-	preferences routing.Preferences
-	// outbound leads from the origin and inbound to it.
-	outbound, inbound *routing.Tree
+	originTrees
+	goal goal
 }
 
 // loop is a drive from the origin to the origin.
@@ -25,27 +23,6 @@ type loop struct {
 	passage passage
 	// edges[:fixedCount] reach to the end of the passage or beyond; an extension replaces the rest.
 	fixedCount int
-}
-
-// newPlanner returns a planner that the caller must release.
-func (s *search) newPlanner(g goal, forbidden roadgraph.FeatureSet, reachS float64) (*planner, error) {
-	preferences := routing.Preferences{
-		Avoided:    fearedFeatures,
-		Forbidden:  forbidden,
-		GetPenalty: func(edge roadgraph.EdgeID) roadgraph.Duration { return g.roads.getPenalty(s.graph, edge) },
-	}
-	trees, err := mapConcurrently([]routing.Direction{routing.Forward, routing.Backward}, func(direction routing.Direction) (*routing.Tree, error) {
-		return s.router.BuildTree(s.ctx, s.origin, direction, preferences, roadgraph.NewDuration(reachS*g.roads.reachFactor))
-	})
-	if err != nil {
-		return nil, err
-	}
-	return &planner{s, g, preferences, trees[0], trees[1]}, nil
-}
-
-func (p *planner) release() {
-	p.outbound.Release()
-	p.inbound.Release()
 }
 
 func (p *planner) planRoutes() ([]routing.Route, error) {

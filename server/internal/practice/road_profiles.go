@@ -1,50 +1,70 @@
 package practice
 
 import (
+	"slices"
+
 	"layby/internal/roadgraph"
 )
 
-// deadEndPenalty keeps a loop out of dead ends, which are where the graph permits a U-turn.
-const deadEndPenalty = 180 * roadgraph.Second
-
-// roadProfile gives the share of an edge's duration that is added to it as a penalty.
-type roadProfile struct {
-	classRatios [roadgraph.ClassFerry + 1]float64
-	unlitRatio  float64
-	// reachFactor makes up for the penalties, which count towards a tree's reach.
-	reachFactor float64
-}
-
-var (
-	ordinaryRoads = roadProfile{
-		classRatios: [...]float64{roadgraph.ClassTrunk: 1, roadgraph.ClassService: 2, roadgraph.ClassFerry: 0},
-		reachFactor: 1,
-	}
-	quietRoads = roadProfile{
-		classRatios: [...]float64{
-			roadgraph.ClassTrunk: 5, roadgraph.ClassPrimary: 3, roadgraph.ClassSecondary: 1.8, roadgraph.ClassTertiary: 0.2,
-			roadgraph.ClassService: 2, roadgraph.ClassFerry: 0,
-		},
-		reachFactor: 1.2,
-	}
-	litRoads = roadProfile{classRatios: quietRoads.classRatios, unlitRatio: 1.5, reachFactor: 2.7}
+const (
+	// deadEndPenalty keeps a loop out of dead ends, which are where the graph permits a U-turn.
+	deadEndPenalty   = 180 * roadgraph.Second
+	unlitRatio       = 1.5
+	quietReachFactor = 1.2
 )
 
-func (profile *roadProfile) getRatio(road *roadgraph.Road) float64 {
-	if road.IsLit {
-		return profile.classRatios[road.Class]
+var (
+	ordinaryRoadRatios = [roadgraph.ClassFerry + 1]float64{roadgraph.ClassTrunk: 1, roadgraph.ClassService: 2}
+	quietRoadRatios    = [roadgraph.ClassFerry + 1]float64{
+		roadgraph.ClassTrunk: 5, roadgraph.ClassPrimary: 3, roadgraph.ClassSecondary: 1.8, roadgraph.ClassTertiary: 0.2, roadgraph.ClassService: 2,
 	}
-	return profile.classRatios[road.Class] + profile.unlitRatio
+)
+
+// roadProfile says which roads a loop prefers.
+type roadProfile struct {
+	// getRatio returns the multiple of a road's duration that is added to it as a penalty.
+	getRatio func(*roadgraph.Road) float64
+	// reachFactor makes up for the usual penalty, which counts towards a tree's reach.
+	reachFactor float64
+	// penalties is indexed by EdgeID.
+	penalties []roadgraph.Duration
 }
 
-func (profile *roadProfile) getPenalty(graph *roadgraph.Graph, edge roadgraph.EdgeID) roadgraph.Duration {
-	penalty := roadgraph.Duration(profile.getRatio(graph.GetRoad(edge)) * float64(graph.Edges[edge].Duration))
-	for _, turn := range graph.GetTurns(edge) {
-		if isUTurn(graph, edge, turn.To) {
-			return penalty + deadEndPenalty
+func newRoadProfile(graph *roadgraph.Graph, getRatio func(*roadgraph.Road) float64, reachFactor float64) *roadProfile {
+	penalties := make([]roadgraph.Duration, len(graph.Edges))
+	for edge := range roadgraph.EdgeID(len(graph.Edges)) {
+		penalties[edge] = roadgraph.Duration(getRatio(graph.GetRoad(edge)) * float64(graph.Edges[edge].Duration))
+		if slices.ContainsFunc(graph.GetTurns(edge), func(turn roadgraph.Turn) bool { return isUTurn(graph, edge, turn.To) }) {
+			penalties[edge] += deadEndPenalty
 		}
 	}
-	return penalty
+	return &roadProfile{getRatio, reachFactor, penalties}
+}
+
+func (f *Finder) getRoadProfile(request Request) *roadProfile {
+	switch {
+	case request.Target != nil || request.Situation == SituationParking || len(featuresBySituation[request.Situation]) > 0:
+		return f.ordinaryRoads
+	case request.Situation == SituationNight:
+		return f.litRoads
+	default:
+		return f.quietRoads
+	}
+}
+
+func getOrdinaryRoadRatio(road *roadgraph.Road) float64 {
+	return ordinaryRoadRatios[road.Class]
+}
+
+func getQuietRoadRatio(road *roadgraph.Road) float64 {
+	return quietRoadRatios[road.Class]
+}
+
+func getLitRoadRatio(road *roadgraph.Road) float64 {
+	if road.IsLit {
+		return getQuietRoadRatio(road)
+	}
+	return getQuietRoadRatio(road) + unlitRatio
 }
 
 func isUTurn(graph *roadgraph.Graph, from, to roadgraph.EdgeID) bool {

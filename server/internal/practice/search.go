@@ -1,20 +1,8 @@
-// Package practice finds loops on which a driver meets one feared road feature and as few others as possible.
-//
-// A loop is built around a passage: the few edges that hold the feature. Two trees, from and to the
-// origin, give the shortest loop through each passage. The best of those are then extended to the
-// requested duration.
 package practice
 
 import (
-	"cmp"
 	"context"
-	"errors"
-	"fmt"
-	"runtime/debug"
 	"slices"
-
-	"github.com/paulmach/orb"
-	"golang.org/x/sync/errgroup"
 
 	"layby/internal/roadgraph"
 	"layby/internal/routing"
@@ -26,84 +14,84 @@ const (
 	maxReachS         = 3 * 60 * 60
 )
 
-// ErrNoFeature means that no loop from the origin contains the requested feature.
-var ErrNoFeature = errors.New("no loop from origin contains the requested feature")
-
-// Request describes the loops to find.
-type Request struct {
-	Origin          orb.Point
-	Situation       Situation
-	TargetDurationS float64
-	// Target, unless nil, takes precedence over Situation.
-	Target *Target
-}
-
 // search holds what every step of one request needs.
 type search struct {
+	*Finder
 	ctx             context.Context
-	router          *routing.Router
-	graph           *roadgraph.Graph
 	origin          routing.Waypoint
 	targetDurationS float64
 }
 
-// FindLoops returns up to three loops. The error is ErrNoFeature, a *routing.WaypointError or the context's.
-func FindLoops(ctx context.Context, router *routing.Router, request Request) ([]routing.Route, error) {
-	origin, err := router.SnapPoint(request.Origin)
-	if err != nil {
-		return nil, &routing.WaypointError{Err: err}
-	}
-	s := &search{ctx, router, router.Graph(), origin, request.TargetDurationS}
-	routesByGoal, err := mapConcurrently(s.listGoals(request), s.findGoalRoutes)
-	if err != nil {
-		return nil, err
-	}
-	if routes := slices.Concat(routesByGoal...); len(routes) > 0 {
-		return routes, nil
-	}
-	return nil, cmp.Or(ctx.Err(), ErrNoFeature)
+// scope is the part of the map that one attempt may use.
+type scope struct {
+	forbidden roadgraph.FeatureSet
+	reachS    float64
 }
 
-// findGoalRoutes uses a highway to reach a feature that is not on one only when nothing else reaches it.
-func (s *search) findGoalRoutes(g goal) ([]routing.Route, error) {
-	if !g.feature.HasAny(highwayFeatures) {
-		if routes, err := s.findNearestRoutes(g, roadgraph.Ferry|roadgraph.Highway); err != nil || len(routes) > 0 {
-			return routes, err
+// originTrees holds the best paths from the origin (outbound) and to it (inbound).
+type originTrees struct {
+	roads             *roadProfile
+	preferences       routing.Preferences
+	outbound, inbound *routing.Tree
+}
+
+// findRoutes returns the routes of each goal, from the smallest scope that has any.
+func (s *search) findRoutes(goals []goal, roads *roadProfile) ([][]routing.Route, error) {
+	routesByGoal := make([][]routing.Route, len(goals))
+	for _, current := range s.listScopes(goals) {
+		var pendingIndexes []int
+		for index, routes := range routesByGoal {
+			if len(routes) == 0 {
+				pendingIndexes = append(pendingIndexes, index)
+			}
 		}
-	}
-	return s.findNearestRoutes(g, roadgraph.Ferry)
-}
-
-// findNearestRoutes widens the trees until they contain a passage.
-func (s *search) findNearestRoutes(g goal, forbidden roadgraph.FeatureSet) ([]routing.Route, error) {
-	for reachS := initialReachRatio * s.targetDurationS; reachS <= maxReachS; reachS *= 2 {
-		planner, err := s.newPlanner(g, forbidden&^g.feature, reachS)
+		if len(pendingIndexes) == 0 {
+			break
+		}
+		trees, err := s.buildOriginTrees(roads, current)
 		if err != nil {
 			return nil, err
 		}
-		routes, err := planner.planRoutes()
-		planner.release()
-		if err != nil || len(routes) > 0 {
-			return routes, err
+		results, err := mapConcurrently(pendingIndexes, func(index int) ([]routing.Route, error) {
+			return (&planner{s, trees, goals[index]}).planRoutes()
+		})
+		trees.outbound.Release()
+		trees.inbound.Release()
+		if err != nil {
+			return nil, err
+		}
+		for position, index := range pendingIndexes {
+			routesByGoal[index] = results[position]
 		}
 	}
-	return nil, nil
+	return routesByGoal, nil
 }
 
-func mapConcurrently[Input, Output any](inputs []Input, convert func(Input) (Output, error)) ([]Output, error) {
-	outputs := make([]Output, len(inputs))
-	var group errgroup.Group
-	for index, input := range inputs {
-		group.Go(func() (err error) {
-			// The HTTP server recovers only its own goroutine, so a panic here would end the process.
-			defer func() {
-				if cause := recover(); cause != nil {
-					err = fmt.Errorf("panic: %v\n%s", cause, debug.Stack())
-				}
-			}()
-			outputs[index], err = convert(input)
-			return err
-		})
+// listScopes admits a ferry only as a goal, and a highway only as a goal or as the last resort.
+func (s *search) listScopes(goals []goal) []scope {
+	forbiddenSets := []roadgraph.FeatureSet{roadgraph.Ferry | roadgraph.Highway, roadgraph.Ferry}
+	if slices.ContainsFunc(goals, func(g goal) bool { return g.feature == roadgraph.Ferry }) {
+		forbiddenSets = []roadgraph.FeatureSet{0}
+	} else if slices.ContainsFunc(goals, func(g goal) bool { return g.isOnHighway }) || !s.mappedFeatures.HasAny(roadgraph.Highway) {
+		forbiddenSets = []roadgraph.FeatureSet{roadgraph.Ferry}
 	}
-	return outputs, group.Wait()
+	var scopes []scope
+	for _, forbidden := range forbiddenSets {
+		for reachS := initialReachRatio * s.targetDurationS; reachS <= maxReachS; reachS *= 2 {
+			scopes = append(scopes, scope{forbidden, reachS})
+		}
+	}
+	return scopes
+}
+
+func (s *search) buildOriginTrees(roads *roadProfile, current scope) (originTrees, error) {
+	preferences := routing.Preferences{
+		Avoided:    fearedFeatures,
+		Forbidden:  current.forbidden,
+		GetPenalty: func(edge roadgraph.EdgeID) roadgraph.Duration { return roads.penalties[edge] },
+	}
+	trees, err := mapConcurrently([]routing.Direction{routing.Forward, routing.Backward}, func(direction routing.Direction) (*routing.Tree, error) {
+		return s.router.BuildTree(s.ctx, s.origin, direction, preferences, roadgraph.NewDuration(current.reachS*roads.reachFactor))
+	})
+	return originTrees{roads, preferences, trees[0], trees[1]}, err
 }

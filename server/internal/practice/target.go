@@ -27,11 +27,11 @@ type Target struct {
 func (s *search) listTargetGoals(target Target) []goal {
 	switch target.Feature {
 	case roadgraph.Parking:
-		return listFixedGoals(roadgraph.Parking, s.listCarParkPassages(s.findCarParkAt(target.Point)))
+		return s.listFixedGoals(roadgraph.Parking, s.listCarParkPassages(s.findCarParkAt(target.Point)))
 	case roadgraph.HighwayExit:
-		return listFixedGoals(roadgraph.Highway, s.findPassagesAt(roadgraph.Highway, target.Point))
+		return s.listFixedGoals(roadgraph.Highway, s.findPassagesAt(roadgraph.Highway, target.Point))
 	default:
-		return listFixedGoals(target.Feature, s.findPassagesAt(target.Feature, target.Point))
+		return s.listFixedGoals(target.Feature, s.findPassagesAt(target.Feature, target.Point))
 	}
 }
 
