@@ -86,3 +86,16 @@ func TestRouteWithALoopIsNoAlternative(t *testing.T) {
 
 	assert.Equal(t, []string{"abc"}, searchPaths(t, sketch, "ac", fastest))
 }
+
+func TestAlternativeWithTheSameMainRoadIsNamedAfterItsOwnPart(t *testing.T) {
+	sketch := testmap.Map{
+		Sketch: `
+			a-------------------b-----------c-d
+			                     1---------2`,
+		Ways: ways{"abcd": "name=Coast Road", "b12c": "name=Mill Lane"},
+	}
+
+	routes := searchRoutes(t, sketch, "ad", fastest)
+
+	assert.Equal(t, []string{"Coast Road", "Mill Lane"}, []string{routes[0].MainRoadName, routes[1].MainRoadName})
+}

@@ -13,7 +13,7 @@ import (
 type Route struct {
 	DurationS, DistanceM float64
 	Geometry             orb.LineString
-	// MainRoadName is empty when no road of the route has a name.
+	// MainRoadName differs between the routes of one search where it can. It is empty when no road has a name.
 	MainRoadName string
 	// MaxSpeedLimitKph is the highest mapped limit, or 0 when none is mapped.
 	MaxSpeedLimitKph int
@@ -44,7 +44,7 @@ func (p *planner) describeTrip(legs trip, preferences Preferences, extraFeatures
 		DurationS:    last.offsetS + last.durationS,
 		DistanceM:    last.offsetM + last.lengthM,
 		Geometry:     p.getGeometry(steps),
-		MainRoadName: getLongestName(steps, func(road *roadgraph.Road) string { return road.Name }),
+		MainRoadName: getLongestName(steps, getRoadName),
 		Features:     p.findFeatures(legs, steps, avoidableFeatures|extraFeatures),
 		ViaPoints:    p.findViaPoints(legs, steps),
 	}

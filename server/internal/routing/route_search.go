@@ -1,8 +1,10 @@
 package routing
 
 import (
+	"cmp"
 	"context"
 	"fmt"
+	"slices"
 
 	"github.com/paulmach/orb"
 	"github.com/paulmach/orb/geo"
@@ -47,10 +49,26 @@ func (router *Router) SearchRoutes(ctx context.Context, points []orb.Point, pref
 	routes := make([]Route, len(trips))
 	for index, legs := range trips {
 		routes[index] = p.describeTrip(legs, preferences, 0)
+		if hasMainRoad(routes[:index], routes[index].MainRoadName) {
+			routes[index].MainRoadName = cmp.Or(router.findDistinguishingName(legs, trips[0], routes[:index]), routes[index].MainRoadName)
+		}
 	}
 	// A search that the context interrupts finds nothing, so routes may be incomplete.
 	if err := ctx.Err(); err != nil {
 		return nil, err
 	}
 	return routes, nil
+}
+
+// findDistinguishingName returns the longest road of legs that is off best and names none of earlierRoutes.
+func (router *Router) findDistinguishingName(legs, best trip, earlierRoutes []Route) string {
+	bestSegments := router.newSegmentSet(best)
+	ownSteps := slices.DeleteFunc(router.getSteps(legs), func(current step) bool {
+		return bestSegments[router.graph.Edges[current.edge].Segment] || hasMainRoad(earlierRoutes, current.road.Name)
+	})
+	return getLongestName(ownSteps, getRoadName)
+}
+
+func hasMainRoad(routes []Route, name string) bool {
+	return slices.ContainsFunc(routes, func(route Route) bool { return route.MainRoadName == name })
 }

@@ -72,3 +72,7 @@ func getLongestName(steps []step, getName func(*roadgraph.Road) string) string {
 	}
 	return longestName
 }
+
+func getRoadName(road *roadgraph.Road) string {
+	return road.Name
+}
