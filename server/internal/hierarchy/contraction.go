@@ -1,7 +1,6 @@
 package hierarchy
 
 import (
-	"cmp"
 	"context"
 	"iter"
 	"slices"
@@ -72,7 +71,7 @@ func Build(ctx context.Context, vertexCount int, arcs iter.Seq[Arc], onProgress 
 			onProgress(1 - float64(len(queue))/float64(vertexCount))
 		}
 	}
-	return c.toHierarchy(), nil
+	return newHierarchy(c.vertices), nil
 }
 
 // findShortcuts returns a shortcut for each path through id to which no other path is known to be as
@@ -138,31 +137,4 @@ func keepCheaperLink(links []link, candidate link) []link {
 		links[index] = candidate
 	}
 	return links
-}
-
-// toHierarchy ranks the vertices by level. Within a level they keep their order, and so their locality.
-func (c *contraction) toHierarchy() *Hierarchy {
-	order := make([]int32, len(c.vertices))
-	for id := range order {
-		order[id] = int32(id)
-	}
-	slices.SortFunc(order, func(first, second int32) int {
-		return cmp.Or(cmp.Compare(c.vertices[first].level, c.vertices[second].level), cmp.Compare(first, second))
-	})
-	hierarchy := &Hierarchy{Ranks: make([]int32, len(order)), Up: Links{FirstLinks: []int32{0}}, Down: Links{FirstLinks: []int32{0}}}
-	for rank, id := range order {
-		hierarchy.Ranks[id] = int32(rank)
-	}
-	for _, id := range order {
-		hierarchy.Up.appendRow(c.vertices[id].outgoing, hierarchy.Ranks)
-		hierarchy.Down.appendRow(c.vertices[id].incoming, hierarchy.Ranks)
-	}
-	return hierarchy
-}
-
-func (links *Links) appendRow(row []link, ranks []int32) {
-	for _, current := range row {
-		links.HigherRanks, links.Costs = append(links.HigherRanks, ranks[current.neighbor]), append(links.Costs, current.cost)
-	}
-	links.FirstLinks = append(links.FirstLinks, int32(len(links.Costs)))
 }

@@ -4,7 +4,6 @@ import (
 	"cmp"
 	"context"
 	"fmt"
-	"slices"
 
 	"github.com/paulmach/orb"
 	"github.com/paulmach/orb/geo"
@@ -58,17 +57,4 @@ func (router *Router) SearchRoutes(ctx context.Context, points []orb.Point, pref
 		return nil, err
 	}
 	return routes, nil
-}
-
-// findDistinguishingName returns the longest road of legs that is off best and names none of earlierRoutes.
-func (router *Router) findDistinguishingName(legs, best trip, earlierRoutes []Route) string {
-	bestSegments := router.newSegmentSet(best)
-	ownSteps := slices.DeleteFunc(router.getSteps(legs), func(current step) bool {
-		return bestSegments[router.graph.Edges[current.edge].Segment] || hasMainRoad(earlierRoutes, current.road.Name)
-	})
-	return getLongestName(ownSteps, getRoadName)
-}
-
-func hasMainRoad(routes []Route, name string) bool {
-	return slices.ContainsFunc(routes, func(route Route) bool { return route.MainRoadName == name })
 }

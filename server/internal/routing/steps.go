@@ -53,26 +53,3 @@ func (router *Router) listSteps(legs trip) iter.Seq[step] {
 func (router *Router) getSteps(legs trip) []step {
 	return slices.AppendSeq(make([]step, 0, legs.countEdges()), router.listSteps(legs))
 }
-
-// getLongestName returns the name, as getName reads it from a road, that covers most of steps.
-func getLongestName(steps []step, getName func(*roadgraph.Road) string) string {
-	lengthsM := map[string]float64{}
-	longestName, longestM, runM := "", 0.0, 0.0
-	for index, current := range steps {
-		runM += current.lengthM
-		if index+1 < len(steps) && steps[index+1].road == current.road {
-			continue
-		}
-		name := getName(current.road)
-		totalM := lengthsM[name] + runM
-		lengthsM[name], runM = totalM, 0
-		if name != "" && totalM > longestM {
-			longestName, longestM = name, totalM
-		}
-	}
-	return longestName
-}
-
-func getRoadName(road *roadgraph.Road) string {
-	return road.Name
-}
