@@ -5,7 +5,7 @@ import { Icon } from './Icon';
 import { Touchable } from './Touchable';
 
 /** A small pill. It is a button by default; pass `role` checkbox or radio with `isSelected`. */
-export function Chip({ label, icon, isSelected, ...props }) {
+export function Chip({ label, icon, isSelected, style, ...props }) {
   const styles = useStyles();
   const color = isSelected ? 'accentText' : 'text';
   const visibleIcon = icon && isSelected ? Check : icon;
@@ -13,7 +13,7 @@ export function Chip({ label, icon, isSelected, ...props }) {
   return (
     <Touchable
       aria-checked={isSelected}
-      style={[styles.chip, isSelected && styles.selected]}
+      style={[styles.chip, isSelected && styles.selected, style]}
       {...props}
     >
       {visibleIcon ? <Icon icon={visibleIcon} size={16} color={color} /> : null}
