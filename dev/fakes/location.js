@@ -4,7 +4,7 @@ const SAMPLE_INTERVAL_MS = 1000;
 const SAMPLE_ACCURACY_M = 5;
 const KPH_PER_MPS = 3.6;
 // 14 Orchard Lane in the sample town.
-const DEFAULT_POSITION = { lat: 42.49042, lng: -72.53172 };
+const DEFAULT_POSITION = { lat: 42.48883, lng: -72.53606 };
 
 /** The speeds that the preview's panel and the phone's Dev Menu offer, by caption. */
 export const SPEED_PRESETS_KPH = { Parked: 0, '5 km/h': 5, '50 km/h': 50, 'No signal': null };

@@ -7,6 +7,7 @@ import { watchLongPress } from './longPress';
 import { MapMarker } from './MapMarker';
 
 const MAX_FIT_ZOOM = 16;
+const FIT_MARGIN = 24;
 const LINE_PRESS_WIDTH = 24;
 
 const queryClient = new QueryClient();
@@ -35,8 +36,8 @@ export function MapContent({
     function fitCamera() {
       if (visibleCoordinates.length > 0) {
         map.fitBounds(visibleCoordinates, {
-          paddingTopLeft: [left, top],
-          paddingBottomRight: [right, bottom],
+          paddingTopLeft: [left + FIT_MARGIN, top + FIT_MARGIN],
+          paddingBottomRight: [right + FIT_MARGIN, bottom + FIT_MARGIN],
           maxZoom: MAX_FIT_ZOOM,
           animate: false,
         });
@@ -59,8 +60,8 @@ export function MapContent({
 
   useEffect(() => watchLongPress(map, coordinate => handleLongPress(coordinate)), [map]);
 
-  return markers.map(({ id, coordinate, element }) => (
-    <MapMarker key={id} map={map} coordinate={coordinate}>
+  return markers.map(({ id, coordinate, element }, index) => (
+    <MapMarker key={id} map={map} coordinate={coordinate} zIndex={index}>
       {element}
     </MapMarker>
   ));
