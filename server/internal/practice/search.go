@@ -11,6 +11,8 @@ import (
 const (
 	// The trees first reach initialReachRatio of the requested duration, and then twice as far each time.
 	initialReachRatio = 0.75
+	// The way back from a highway takes most of the duration, because it is on slower roads.
+	highwayReachRatio = 1.0
 	maxReachS         = 3 * 60 * 60
 )
 
@@ -69,15 +71,19 @@ func (s *search) findRoutes(goals []goal, roads *roadProfile) ([][]routing.Route
 
 // listScopes admits a ferry only as a goal, and a highway only as a goal or as the last resort.
 func (s *search) listScopes(goals []goal) []scope {
+	isOnHighway, reachRatio := slices.ContainsFunc(goals, func(g goal) bool { return g.isOnHighway }), initialReachRatio
+	if isOnHighway {
+		reachRatio = highwayReachRatio
+	}
 	forbiddenSets := []roadgraph.FeatureSet{roadgraph.Ferry | roadgraph.Highway, roadgraph.Ferry}
 	if slices.ContainsFunc(goals, func(g goal) bool { return g.feature == roadgraph.Ferry }) {
 		forbiddenSets = []roadgraph.FeatureSet{0}
-	} else if slices.ContainsFunc(goals, func(g goal) bool { return g.isOnHighway }) || !s.mappedFeatures.HasAny(roadgraph.Highway) {
+	} else if isOnHighway || !s.mappedFeatures.HasAny(roadgraph.Highway) {
 		forbiddenSets = []roadgraph.FeatureSet{roadgraph.Ferry}
 	}
 	var scopes []scope
 	for _, forbidden := range forbiddenSets {
-		for reachS := initialReachRatio * s.targetDurationS; reachS <= maxReachS; reachS *= 2 {
+		for reachS := reachRatio * s.targetDurationS; reachS <= maxReachS; reachS *= 2 {
 			scopes = append(scopes, scope{forbidden, reachS})
 		}
 	}
