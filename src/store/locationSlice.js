@@ -1,14 +1,12 @@
 import { createSlice } from '@reduxjs/toolkit';
+import { mergePermissionStatus } from '../domain/permissions';
 
 export const locationSlice = createSlice({
   name: 'location',
   initialState: { permissionStatus: null, isServiceEnabled: true },
   reducers: {
     locationPermissionRead(state, { payload: permissionStatus }) {
-      // Android reports a blocked permission as denied, except in answer to a request.
-      if (state.permissionStatus !== 'blocked' || permissionStatus !== 'denied') {
-        state.permissionStatus = permissionStatus;
-      }
+      state.permissionStatus = mergePermissionStatus(state.permissionStatus, permissionStatus);
     },
     locationServiceChanged(state, { payload: isServiceEnabled }) {
       state.isServiceEnabled = isServiceEnabled;

@@ -1,6 +1,5 @@
 import Navigation from 'lucide-react-native/icons/navigation';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { Chip } from '../../components/Chip';
 import { WrapRow } from '../../components/WrapRow';
@@ -10,7 +9,7 @@ import { useSupportActions } from '../Drive/useSupportActions';
 import { useMotionLockEffect } from '../MotionLock/useMotionLockEffect';
 import { usePairLayout } from './usePairLayout';
 
-const MIN_WIDTH_FOR_ICONS = 390;
+const MIN_WIDTH_FOR_ICONS = 360;
 
 /** What someone who has just pulled over may need before a rating. */
 export function SupportChips({ driveSession }) {
@@ -38,12 +37,14 @@ export function SupportChips({ driveSession }) {
   return (
     <WrapRow>
       {actions.map(({ icon, label, onPress }) => (
-        <View key={label} style={[controlStyle, styles.cell]}>
-          <Chip icon={hasIcons ? icon : null} label={label} onPress={onPress} />
-        </View>
+        <Chip
+          key={label}
+          icon={hasIcons ? icon : null}
+          label={label}
+          onPress={onPress}
+          style={controlStyle}
+        />
       ))}
     </WrapRow>
   );
 }
-
-const styles = StyleSheet.create({ cell: { paddingHorizontal: 0 } });
