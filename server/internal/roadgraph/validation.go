@@ -14,17 +14,17 @@ const MaxEdgeDuration = 7 * 24 * 3600 * Second
 // validate checks the invariants that let a search index the graph without a panic and terminate.
 func (graph *Graph) validate() error {
 	if graph.DrivingSide != DrivingSideLeft && graph.DrivingSide != DrivingSideRight {
-		return fmt.Errorf("DrivingSide is %q", graph.DrivingSide)
+		return fmt.Errorf("field DrivingSide is %q", graph.DrivingSide)
 	}
 	if len(graph.Hierarchies) == 0 || graph.Hierarchies[0].Avoided != 0 {
-		return errors.New("Hierarchies[0] is missing or avoids a feature")
+		return errors.New("field Hierarchies[0] is missing or avoids a feature")
 	}
 	for index, current := range graph.Hierarchies {
 		if current.Hierarchy == nil {
-			return fmt.Errorf("Hierarchies[%d] is empty", index)
+			return fmt.Errorf("field Hierarchies[%d] is empty", index)
 		}
 		if err := current.Hierarchy.Validate(len(graph.Edges)); err != nil {
-			return fmt.Errorf("Hierarchies[%d]: %w", index, err)
+			return fmt.Errorf("field Hierarchies[%d]: %w", index, err)
 		}
 	}
 	return errors.Join(
@@ -54,7 +54,7 @@ func (graph *Graph) validate() error {
 func validateEach[T any](fieldName string, items []T, isValid func(T) bool) error {
 	for index, item := range items {
 		if !isValid(item) {
-			return fmt.Errorf("%s[%d] is out of range: %+v", fieldName, index, item)
+			return fmt.Errorf("field %s[%d] is out of range: %+v", fieldName, index, item)
 		}
 	}
 	return nil

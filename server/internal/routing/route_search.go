@@ -33,6 +33,10 @@ func (router *Router) SearchRoutes(ctx context.Context, points []orb.Point, pref
 		}
 	}
 
+	if err := router.searchSlots.Acquire(ctx, 1); err != nil {
+		return nil, err
+	}
+	defer router.searchSlots.Release(1)
 	p := router.startPlanner(ctx)
 	defer p.release()
 	best, preferences, err := p.findStrictTrip(waypoints, preferences)

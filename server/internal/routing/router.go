@@ -3,11 +3,16 @@
 package routing
 
 import (
+	"runtime"
 	"sync"
+
+	"golang.org/x/sync/semaphore"
 
 	"layby/internal/hierarchy"
 	"layby/internal/roadgraph"
 )
+
+const searchesPerCPU = 2
 
 // Router searches one road graph. It is safe for concurrent use.
 type Router struct {
@@ -20,6 +25,8 @@ type Router struct {
 	viaSuitabilities []viaSuitability
 	// Searches and hierarchy queries are reused, because each holds an entry per edge of the graph.
 	searchPool, queryPool sync.Pool
+	// searchSlots bounds the concurrent calls of SearchRoutes, and so the memory that they take from the pools.
+	searchSlots *semaphore.Weighted
 }
 
 // NewRouter builds the indexes of graph, which must have its Hierarchies.
@@ -28,6 +35,7 @@ func NewRouter(graph *roadgraph.Graph) *Router {
 	router := &Router{
 		graph:            graph,
 		arcs:             [2]adjacency{Forward: newAdjacency(graph, Forward), Backward: newAdjacency(graph, Backward)},
+		searchSlots:      semaphore.NewWeighted(int64(searchesPerCPU * runtime.GOMAXPROCS(0))),
 		segmentIndex:     segmentIndex,
 		carParks:         newCarParkIndex(graph, segmentIndex),
 		viaSuitabilities: rateViaSegments(graph, segmentIndex),
