@@ -68,11 +68,13 @@ func sortLegsByDuration(legs trip) []int {
 // distinct of those that fell short, or base if there was none.
 func (selection *tripSelection) addLegVariations(base trip, legIndex int, plateaus *plateauSearch) trip {
 	nearest, nearestShare := base, 0.0
+	// A short leg can add little distinct length, so its bands are narrower in proportion.
+	legShare := float64(base[legIndex].cost.Duration()) / float64(base.getCost().Duration())
 	for _, stretch := range stretchBands {
 		if len(selection.trips) == maxRouteCount || len(selection.trips) > 1 && stretch > maxThirdRouteStretch {
 			break
 		}
-		plateaus.visitNextBand(base[legIndex].cost.scaleDuration(stretch), func(alternative leg) bool {
+		plateaus.visitNextBand(base[legIndex].cost.scaleDuration(1+(stretch-1)*legShare), func(alternative leg) bool {
 			candidate := slices.Clone(base)
 			candidate[legIndex] = alternative
 			share := selection.getDistinctShare(candidate)

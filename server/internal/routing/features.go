@@ -73,11 +73,11 @@ func (router *Router) findStretches(steps []step, featureType roadgraph.FeatureS
 }
 
 func (router *Router) describeStretch(feature *Feature, roadSteps []step) {
-	feature.Name = getLongestName(roadSteps, func(road *roadgraph.Road) string {
+	feature.Name = getLongestName(roadSteps, func(current *step) string {
 		if feature.Type.HasAny(structures) {
-			return cmp.Or(road.StructureName, road.Name)
+			return cmp.Or(current.road.StructureName, current.road.Name)
 		}
-		return road.Name
+		return current.road.Name
 	})
 	for _, current := range roadSteps {
 		feature.LaneCount = max(feature.LaneCount, int(current.road.LaneCount))

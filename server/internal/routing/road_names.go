@@ -1,21 +1,18 @@
 package routing
 
-import (
-	"slices"
+import "slices"
 
-	"layby/internal/roadgraph"
-)
-
-// getLongestName returns the name, as getName reads it from a road, that covers most of steps.
-func getLongestName(steps []step, getName func(*roadgraph.Road) string) string {
+// getLongestName returns the name, as getName reads it from a step, that covers most of steps.
+func getLongestName(steps []step, getName func(*step) string) string {
 	type namedLength struct {
 		name    string
 		lengthM float64
 	}
 	totals, longest := make([]namedLength, 0, 32), namedLength{}
 	index := -1
-	for _, current := range steps {
-		name := getName(current.road)
+	for position := range steps {
+		current := &steps[position]
+		name := getName(current)
 		if index < 0 || totals[index].name != name {
 			index = slices.IndexFunc(totals, func(total namedLength) bool { return total.name == name })
 		}
@@ -30,19 +27,16 @@ func getLongestName(steps []step, getName func(*roadgraph.Road) string) string {
 	return longest.name
 }
 
-func getRoadName(road *roadgraph.Road) string {
-	return road.Name
-}
-
-// findDistinguishingName returns the longest road of legs that is off best and names none of earlierRoutes.
-func (router *Router) findDistinguishingName(legs, best trip, earlierRoutes []Route) string {
-	bestSegments := router.newSegmentSet(best)
-	ownSteps := slices.DeleteFunc(router.getSteps(legs), func(current step) bool {
-		return bestSegments[router.graph.Edges[current.edge].Segment] || hasMainRoad(earlierRoutes, current.road.Name)
+// findDistinguishingName returns the longest road of steps that is off bestSegments and names none of earlierRoutes.
+func (router *Router) findDistinguishingName(steps []step, bestSegments segmentSet, earlierRoutes []Route) string {
+	takenNames := make([]string, len(earlierRoutes))
+	for index := range earlierRoutes {
+		takenNames[index] = earlierRoutes[index].MainRoadName
+	}
+	return getLongestName(steps, func(current *step) string {
+		if bestSegments[router.graph.Edges[current.edge].Segment] || slices.Contains(takenNames, current.road.Name) {
+			return ""
+		}
+		return current.road.Name
 	})
-	return getLongestName(ownSteps, getRoadName)
-}
-
-func hasMainRoad(routes []Route, name string) bool {
-	return slices.ContainsFunc(routes, func(route Route) bool { return route.MainRoadName == name })
 }

@@ -13,7 +13,8 @@ import (
 type Route struct {
 	DurationS, DistanceM float64
 	Geometry             orb.LineString
-	// MainRoadName differs between the routes of one search where it can. It is empty when no road has a name.
+	// MainRoadName is the longest road, or for an alternative the longest that sets it apart. It is
+	// empty when no road has a name.
 	MainRoadName string
 	// MaxSpeedLimitKph is the highest mapped limit, or 0 when none is mapped.
 	MaxSpeedLimitKph int
@@ -33,18 +34,18 @@ type Route struct {
 func (router *Router) BuildRoute(ctx context.Context, path Path, extraFeatures roadgraph.FeatureSet) (Route, error) {
 	p := router.startPlanner(ctx)
 	defer p.release()
-	route := p.describeTrip(trip{{Path: path}}, Preferences{}, extraFeatures)
+	legs := trip{{Path: path}}
+	route := p.describeTrip(legs, router.getSteps(legs), Preferences{}, extraFeatures)
 	return route, ctx.Err()
 }
 
-func (p *planner) describeTrip(legs trip, preferences Preferences, extraFeatures roadgraph.FeatureSet) Route {
-	steps := p.getSteps(legs)
+func (p *planner) describeTrip(legs trip, steps []step, preferences Preferences, extraFeatures roadgraph.FeatureSet) Route {
 	last := steps[len(steps)-1]
 	route := Route{
 		DurationS:    last.offsetS + last.durationS,
 		DistanceM:    last.offsetM + last.lengthM,
 		Geometry:     p.getGeometry(steps),
-		MainRoadName: getLongestName(steps, getRoadName),
+		MainRoadName: getLongestName(steps, func(current *step) string { return current.road.Name }),
 		Features:     p.findFeatures(legs, steps, avoidableFeatures|extraFeatures),
 		ViaPoints:    p.findViaPoints(legs, steps),
 	}

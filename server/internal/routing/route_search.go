@@ -43,17 +43,18 @@ func (router *Router) SearchRoutes(ctx context.Context, points []orb.Point, pref
 	if err != nil {
 		return nil, err
 	}
-	if best.getCost() == 0 {
+	if best.getCost().Duration() == 0 {
 		return nil, &WaypointError{lastIndex, ErrTooClose}
 	}
 	trips := p.addFeatureFreeTrips(best, waypoints, preferences)
 	trips = p.addDistinctTrips(trips, waypoints, preferences)
 
-	routes := make([]Route, len(trips))
+	routes, bestSegments := make([]Route, len(trips)), router.newSegmentSet(best)
 	for index, legs := range trips {
-		routes[index] = p.describeTrip(legs, preferences, 0)
-		if hasMainRoad(routes[:index], routes[index].MainRoadName) {
-			routes[index].MainRoadName = cmp.Or(router.findDistinguishingName(legs, trips[0], routes[:index]), routes[index].MainRoadName)
+		steps := router.getSteps(legs)
+		routes[index] = p.describeTrip(legs, steps, preferences, 0)
+		if index > 0 {
+			routes[index].MainRoadName = cmp.Or(router.findDistinguishingName(steps, bestSegments, routes[:index]), routes[index].MainRoadName)
 		}
 	}
 	// A search that the context interrupts finds nothing, so routes may be incomplete.
