@@ -24,13 +24,9 @@ export async function simulateSpeed({ page, setSpeedKph }, speedKph, durationS) 
   await page.clock.runFor(durationS * 1000);
 }
 
-export async function holdParkedControl(page, durationMs = FULL_HOLD_MS) {
-  await locateButton(page, 'I’m parked').click({ delay: durationMs });
-}
-
 export async function parkCar(device) {
   await simulateSpeed(device, 0, 12);
-  await holdParkedControl(device.page);
+  await locateButton(device.page, 'I’m parked').click({ delay: FULL_HOLD_MS });
 }
 
 export async function saveReflection(page, comfortName, outcomeName) {
