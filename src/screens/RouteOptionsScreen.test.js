@@ -135,6 +135,21 @@ describe('saving', () => {
     );
   });
 
+  it('saves the selected route with a note from a long press on the map', async () => {
+    await renderOptions();
+    await fireEventAsync(
+      screen.getByTestId('map', { hidden: true }),
+      'longPress',
+      FIXED_PLACES.park,
+    );
+    await typeText('Note', 'Park gates');
+
+    await pressButton('Save note');
+
+    await pressButton('Preview');
+    expect(screen.getByText('Park gates')).toBeOnTheScreen();
+  });
+
   it('recognises a saved route in a later search', async () => {
     await renderOptions();
     await pressButton('Save');

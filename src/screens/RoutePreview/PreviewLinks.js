@@ -3,6 +3,7 @@ import Sprout from 'lucide-react-native/icons/sprout';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
+import { AppText } from '../../components/AppText';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
 import { reversePlanned } from '../../store/planner';
@@ -23,25 +24,30 @@ export function PreviewLinks({ route }) {
   }
 
   return (
-    <ListGroup style={styles.links}>
-      {route.isLoop ? null : (
+    <>
+      <AppText variant="caption" color="textSecondary" align="center" style={styles.tip}>
+        {t('notes.tip')}
+      </AppText>
+      <ListGroup>
+        {route.isLoop ? null : (
+          <ListRow
+            icon={Undo2}
+            title={t('preview.wayBack')}
+            subtitle={t('preview.wayBackDetail')}
+            onPress={handlePlanWayBack}
+          />
+        )}
         <ListRow
-          icon={Undo2}
-          title={t('preview.wayBack')}
-          subtitle={t('preview.wayBackDetail')}
-          onPress={handlePlanWayBack}
+          icon={Sprout}
+          title={step ? t('step.useForOtherStep') : t('step.useForStep')}
+          subtitle={step ? t('step.attachedTo', { title: step.title }) : t('step.useForStepDetail')}
+          onPress={() => navigation.navigate('AttachToStep', { route })}
         />
-      )}
-      <ListRow
-        icon={Sprout}
-        title={step ? t('step.useForOtherStep') : t('step.useForStep')}
-        subtitle={step ? t('step.attachedTo', { title: step.title }) : t('step.useForStepDetail')}
-        onPress={() => navigation.navigate('AttachToStep', { route })}
-      />
-    </ListGroup>
+      </ListGroup>
+    </>
   );
 }
 
 const useStyles = createStylesHook(({ spacing }) => ({
-  links: { marginTop: spacing.sm },
+  tip: { marginTop: spacing.sm },
 }));

@@ -6,14 +6,14 @@ import { useSelector } from 'react-redux';
 import { IconButton } from '../../components/IconButton';
 import { buildLongestStretchRow, buildPreviewRows } from '../../domain/previewRows';
 import { createRoutePath } from '../../domain/routeGeometry';
-import { selectRouteNotes, selectSavedRoute } from '../../store/savedRoutes';
+import { selectSavedRoute } from '../../store/savedRoutes';
 import { useTheme } from '../../theme';
 import { RouteMap } from '../Routes/Map/RouteMap';
 import { MapScreen } from '../Routes/MapScreen';
 import { RouteFooter } from '../Routes/RouteFooter';
 import { RouteMenuButton } from '../Routes/RouteMenuButton';
+import { useRouteNotes } from '../Routes/useRouteNotes';
 import { LongestStretchCard } from './LongestStretchCard';
-import { NoteSheet } from './NoteSheet';
 import { PreviewHeader } from './PreviewHeader';
 import { PreviewLinks } from './PreviewLinks';
 import { PreviewRow } from './PreviewRow';
@@ -21,40 +21,35 @@ import { RowActions } from './RowActions';
 import { useRowFilter } from './useRowFilter';
 import { useScrollToRow } from './useScrollToRow';
 
+// The step's screen lies under its practice routes and this preview.
+const DEPTH_ABOVE_STEP = 2;
+
 export function RoutePreview({ route, step }) {
   const { t } = useTranslation('routes');
   const navigation = useNavigation();
   const { isLargeText } = useTheme();
   const savedRoute = useSelector(state => selectSavedRoute(state, route));
-  const notes = useSelector(state => selectRouteNotes(state, savedRoute?.id));
+  const { notes, editNote, addNoteAt, noteSheet } = useRouteNotes(route);
   const path = useMemo(() => createRoutePath(route), [route]);
   const rows = useMemo(() => buildPreviewRows(route, notes), [route, notes]);
   const longestStretch = useMemo(() => buildLongestStretchRow(route), [route]);
   const { visibleRows, filterChips } = useRowFilter(rows);
   const [selectedRowId, setSelectedRowId] = useState(null);
-  const [editedNote, setEditedNote] = useState(null);
   const selectedRow = [longestStretch, ...rows].find(row => row?.id === selectedRowId);
   const scrollProps = useScrollToRow(visibleRows.indexOf(selectedRow));
-  const footer = <RouteFooter route={route} step={step} onAttached={() => navigation.pop(2)} />;
+  const footer = (
+    <RouteFooter route={route} step={step} onAttached={() => navigation.pop(DEPTH_ABOVE_STEP)} />
+  );
 
   function handleToggleRow({ id }) {
     setSelectedRowId(id === selectedRowId ? null : id);
-  }
-
-  function handleLongPress({ lat, lng }) {
-    setEditedNote({ lat, lng, offsetM: path.findNearestOffsetM({ lat, lng }) });
   }
 
   return (
     <>
       <MapScreen
         map={
-          <RouteMap
-            route={route}
-            notes={notes}
-            focusedRow={selectedRow}
-            onLongPress={handleLongPress}
-          />
+          <RouteMap route={route} notes={notes} focusedRow={selectedRow} onLongPress={addNoteAt} />
         }
         mapActions={
           <>
@@ -95,21 +90,14 @@ export function RoutePreview({ route, step }) {
             isSelected={row === selectedRow}
             onPress={() => handleToggleRow(row)}
           >
-            <RowActions row={row} route={route} path={path} onEditNote={setEditedNote} />
+            <RowActions row={row} route={route} path={path} onEditNote={editNote} />
           </PreviewRow>
         )}
         listFooter={step ? null : <PreviewLinks route={route} />}
         footer={isLargeText ? null : footer}
         {...scrollProps}
       />
-      {editedNote ? (
-        <NoteSheet
-          route={route}
-          note={editedNote}
-          isRouteSaved={Boolean(savedRoute)}
-          onClose={() => setEditedNote(null)}
-        />
-      ) : null}
+      {noteSheet}
     </>
   );
 }
