@@ -43,6 +43,7 @@ const offlineOptions = { records, configureServices: ({ network }) => network.se
 
 const press = name => page => getButton(page, name).first().click();
 const check = name => page => page.getByRole('checkbox', { name }).click();
+const select = name => page => page.getByRole('radio', { name }).click();
 const waitForText = text => page =>
   page.getByText(text).filter({ visible: true }).first().waitFor();
 const typeStart = text => page => typePlace(page, /^Start:/, text);
@@ -118,6 +119,12 @@ export const screenStates = [
     check('Bridges'),
     compareRoutes,
   ]),
+  defineState('options-street-only', [
+    fillPlanner,
+    typeStart('999 Orchard Lane'),
+    page => page.keyboard.press('Enter'),
+    compareRoutes,
+  ]),
   defineState('options-save', [openOptions, press('Save')]),
   defineState('hand-off', [openOptions, selectLastOption, press('Open in navigator')]),
   defineState('hand-off-overflow', [
@@ -145,12 +152,23 @@ export const screenStates = [
   ),
   defineState('loops-start', [openLoops]),
   defineState('loops-searching', [openLoops, stallRequests('**/routes/practice'), chooseLoopStart]),
-  defineState('loops-found', [openLoops, chooseLoopStart, waitForText('Use for this step')]),
+  defineState('loops-found', [
+    openLoops,
+    select('20 min'),
+    chooseLoopStart,
+    waitForText('Use for this step'),
+  ]),
   defineState('loops-none', [
     openLoops,
     refuseRequests('**/routes/practice', { code: 'no_practice_feature' }),
     chooseLoopStart,
-    waitForText('Try again'),
+    waitForText('no loop like this'),
+  ]),
+  defineState('loops-one-feature', [
+    openPreview,
+    press(/^\d+\smin.*Merge/),
+    press('Practise this one'),
+    waitForText('Open in navigator'),
   ]),
   defineState('step-attached', [page => openStep(page, otherStep.data.title)]),
   defineState('step-move-route', [

@@ -14,7 +14,7 @@ import { ROAD_FEATURES, findLongestStretchWithoutExit } from './routeFeatures';
  */
 
 const MIN_PLAIN_DURATION_S = 120;
-const MIN_FILTERED_ROW_COUNT = 13;
+const MIN_FILTERED_ROW_COUNT = 16;
 const FILTER_TYPES = ['note', ...ROAD_FEATURES, 'highwayExit', 'parking'];
 const ROUTE_START = { offsetM: 0, offsetS: 0 };
 const NO_EXTENT = { lengthM: 0, durationS: 0 };

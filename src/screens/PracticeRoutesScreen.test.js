@@ -65,6 +65,16 @@ describe('loops', () => {
     expect(await screen.findByRole('radio', { name: /Mill Street Bridge/ })).toBeChecked();
   });
 
+  it('offers another start when the map has no such loop', async () => {
+    const { services } = await findLoops();
+    services.network.setRefusal({ status: 422, code: 'no_practice_feature' });
+
+    await pressControl('radio', '20 min');
+
+    expect(await screen.findByText(/no loop like this from here/)).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Choose a start' })).toBeOnTheScreen();
+  });
+
   it('attaches the selected loop and returns to the step', async () => {
     await findLoops();
     await pressControl('radio', /North Road Bridge/);
@@ -134,6 +144,7 @@ describe('saved routes', () => {
 
     await pressButton('Detach route');
 
+    await pressButton('Back');
     await openTab('Routes');
     expect(screen.getByRole('button', { name: /^To my sister’s/ })).not.toHaveTextContent(
       /Attached/,

@@ -7,7 +7,12 @@ import { useApiClient } from '../api/useApiClient';
 import { queryKeys } from '../queryKeys';
 import { useWaypointResolver } from './useWaypointResolver';
 
-/** Searches once per request that has an origin. The previous loops stay while the next ones load. */
+const UNPROCESSABLE_STATUS = 422;
+
+/**
+ * Searches once per request that has an origin. The previous loops stay while the next ones load.
+ * `isRejected` means that the request itself is at fault, so a retry would fail too.
+ */
 export function usePracticeRoutes(request) {
   const { t } = useTranslation('routes');
   const api = useApiClient();
@@ -38,5 +43,11 @@ export function usePracticeRoutes(request) {
     gcTime: 0,
   });
 
-  return { routes: data, error, isSearching: isFetching, retrySearch: refetch };
+  return {
+    routes: data,
+    error,
+    isRejected: error?.status === UNPROCESSABLE_STATUS,
+    isSearching: isFetching,
+    retrySearch: refetch,
+  };
 }

@@ -64,7 +64,7 @@ function SearchStatus({ request: { targetDurationS }, search }) {
         isAnnounced
         tone="notice"
         message={errorMessage}
-        actionLabel={t('common:actions.retry')}
+        actionLabel={search.isRejected ? null : t('common:actions.retry')}
         onAction={search.retrySearch}
       />
     );

@@ -10,7 +10,7 @@ import { usePracticeRoutes } from '../../data/hooks/usePracticeRoutes';
 import { LOOP_DURATIONS_S, getLoopLandmark } from '../../domain/practiceLoops';
 import { selectPracticeOrigin } from '../../store/planner';
 import { RouteMap } from '../Routes/Map/RouteMap';
-import { MapScreen } from '../Routes/MapScreen';
+import { DEFAULT_MAP_RATIO, MapScreen } from '../Routes/MapScreen';
 import { PrivacyNotice } from '../Routes/PrivacyNotice';
 import { RouteFooter } from '../Routes/RouteFooter';
 import { RouteOptionCard } from '../Routes/RouteOptionCard';
@@ -32,9 +32,10 @@ export function LoopSearch({ situation, targetFeature, step }) {
     return (
       <HeroScreen
         situation={step?.situation}
+        heroRatio={DEFAULT_MAP_RATIO}
         heroContent={<BackButton variant="floating" />}
         footer={
-          origin ? null : (
+          origin && !search.isRejected ? null : (
             <Button
               label={t('practice.chooseStart')}
               onPress={() => navigation.navigate('PlaceSearch', { kind: 'practiceOrigin' })}

@@ -1,7 +1,6 @@
-import Hourglass from 'lucide-react-native/icons/hourglass';
 import { useTranslation } from 'react-i18next';
+import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
-import { ListRow } from '../../components/ListRow';
 import { useUnitFormats } from '../../hooks/useUnitFormats';
 import { joinFacts } from '../../i18n/unitFormats';
 import { createStylesHook } from '../../theme';
@@ -13,22 +12,23 @@ export function LongestStretchCard({ stretch, isSelected, onPress }) {
   const formats = useUnitFormats();
 
   return (
-    <Card isFlush isSelected={isSelected} style={styles.card}>
-      <ListRow
-        icon={Hourglass}
-        tone="neutral"
-        title={t('preview.longestStretch')}
-        subtitle={joinFacts([
+    <Card isSelected={isSelected} onPress={onPress} style={styles.card}>
+      <AppText variant="smallLabel">{t('preview.longestStretch')}</AppText>
+      <AppText variant="caption" color="textSecondary">
+        {joinFacts([
           describeExtent(t, formats, stretch),
           t('preview.startsAfter', { duration: formats.formatDuration(stretch.offsetS) }),
         ])}
-        trailing={null}
-        onPress={onPress}
-      />
+      </AppText>
     </Card>
   );
 }
 
-const useStyles = createStylesHook(({ radii }) => ({
-  card: { borderRadius: radii.row },
+const useStyles = createStylesHook(({ colors, radii, spacing }) => ({
+  card: {
+    gap: 0,
+    paddingVertical: spacing.xs,
+    borderRadius: radii.row,
+    backgroundColor: colors.accentSurface,
+  },
 }));

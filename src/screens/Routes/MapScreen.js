@@ -4,8 +4,16 @@ import { BackButton } from '../../components/Screen/BackButton';
 import { useScreenStyles } from '../../components/Screen/useScreenStyles';
 import { createStylesHook, useTheme } from '../../theme';
 
+export const DEFAULT_MAP_RATIO = 0.3;
+const LARGE_TEXT_MAP_RATIO = 0.26;
 const MIN_PANEL_HEIGHT = 400;
 const MIN_MAP_HEIGHT = 150;
+const MAX_MAP_HEIGHT = 380;
+
+function getMapHeight(windowHeight, ratio) {
+  const maxHeight = Math.min(MAX_MAP_HEIGHT, windowHeight - MIN_PANEL_HEIGHT);
+  return Math.max(MIN_MAP_HEIGHT, Math.min(Math.round(windowHeight * ratio), maxHeight));
+}
 
 /**
  * A fixed `map`, whose share of the window height is `mapRatio`, above a virtualised list.
@@ -14,7 +22,7 @@ const MIN_MAP_HEIGHT = 150;
  */
 export function MapScreen({
   map,
-  mapRatio = 0.31,
+  mapRatio = DEFAULT_MAP_RATIO,
   mapActions,
   header,
   listFooter,
@@ -26,10 +34,7 @@ export function MapScreen({
   const { isLargeText, radii } = useTheme();
   const insets = useSafeAreaInsets();
   const { height } = useWindowDimensions();
-  const mapHeight = Math.max(
-    MIN_MAP_HEIGHT,
-    Math.min(Math.round(height * mapRatio), height - MIN_PANEL_HEIGHT),
-  );
+  const mapHeight = getMapHeight(height, isLargeText ? LARGE_TEXT_MAP_RATIO : mapRatio);
 
   return (
     <View style={styles.screen}>

@@ -40,7 +40,7 @@ export function RouteMenuButton({ route, variant = 'plain', onDeleted }) {
             label={t('saved.delete')}
             onPress={() => setOpenSheet('delete')}
           />
-          <Button variant="link" label={t('common:actions.cancel')} onPress={handleClose} />
+          <Button variant="secondary" label={t('common:actions.cancel')} onPress={handleClose} />
         </Sheet>
       ) : null}
       {openSheet === 'rename' ? <RouteNameSheet route={route} onClose={handleClose} /> : null}

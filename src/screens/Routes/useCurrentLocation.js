@@ -3,6 +3,7 @@ import LocateOff from 'lucide-react-native/icons/locate-off';
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/Banner';
+import { useToast } from '../../components/ToastHost';
 import { useLocationPermission } from '../../hooks/useLocationPermission';
 import { useServices } from '../../services/ServicesContext';
 
@@ -13,19 +14,24 @@ import { useServices } from '../../services/ServicesContext';
 export function useCurrentLocation(onChoose) {
   const { t } = useTranslation('routes');
   const { links } = useServices();
+  const showToast = useToast();
   const { status, requestPermission } = useLocationPermission();
   const [isRequested, setIsRequested] = useState(false);
   useFocusEffect(useCallback(() => () => setIsRequested(false), []));
 
-  async function chooseCurrentLocation() {
+  async function requestLocation() {
     if ((await requestPermission()) === 'granted') {
       onChoose({ label: t('places.currentLocation'), isCurrentLocation: true });
     }
     setIsRequested(true);
   }
 
+  function reportFailure() {
+    showToast(t('settings:permissionFailed'));
+  }
+
   return {
-    chooseCurrentLocation,
+    chooseCurrentLocation: () => requestLocation().catch(reportFailure),
     permissionBanner:
       isRequested && status !== 'granted' ? (
         <Banner
@@ -34,7 +40,7 @@ export function useCurrentLocation(onChoose) {
           icon={LocateOff}
           message={t(`places.permission.${status}`)}
           actionLabel={t('places.openSettings')}
-          onAction={links.openSystemSettings}
+          onAction={() => links.openSystemSettings().catch(reportFailure)}
         />
       ) : null,
   };
