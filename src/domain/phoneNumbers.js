@@ -1,5 +1,6 @@
 import {
   getCountryCallingCode,
+  isPossiblePhoneNumber,
   isSupportedCountry,
   parseDigits,
   parsePhoneNumberFromString,
@@ -19,13 +20,14 @@ function parseText(text, region) {
 }
 
 // German numbers have no fixed length, so one without its area code parses as a different number.
-// Such a number is short, and lacks the trunk prefix 0 that its country uses.
+// Such a number is short, lacks its country's trunk prefix 0, and has room for three more digits.
 function isAreaCodeMissing(text, { countryCallingCode, number }) {
   const digits = parseDigits(text);
+  const options = { defaultCallingCode: countryCallingCode };
   return (
     digits.length <= MAX_LOCAL_NUMBER_LENGTH &&
-    parsePhoneNumberFromString(`0${digits}`, { defaultCallingCode: countryCallingCode })?.number ===
-      number
+    parsePhoneNumberFromString(`0${digits}`, options)?.number === number &&
+    isPossiblePhoneNumber(`${number}000`)
   );
 }
 
