@@ -103,7 +103,7 @@ export const screenStates = [
   },
   {
     name: 'passenger-longest',
-    options: { ...longestOptions, profile: { activeStepId: longStep.id } },
+    options: { records: [longStep], profile: { activeStepId: longStep.id } },
     reachState: ({ page }) => openPassengerMessage(page),
   },
 ];

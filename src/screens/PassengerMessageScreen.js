@@ -1,14 +1,20 @@
+import Clock from 'lucide-react-native/icons/clock';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
+import Signpost from 'lucide-react-native/icons/signpost';
+import SquareParking from 'lucide-react-native/icons/square-parking';
+import VolumeOff from 'lucide-react-native/icons/volume-off';
+import Wind from 'lucide-react-native/icons/wind';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { AccentedText } from '../components/AccentedText';
 import { AppText } from '../components/AppText';
-import { Card } from '../components/Card';
-import { CheckboxRow } from '../components/CheckboxRow';
+import { Chip } from '../components/Chip';
 import { GroupLabel } from '../components/GroupLabel';
 import { Screen } from '../components/Screen/Screen';
 import { ScreenHeader } from '../components/Screen/ScreenHeader';
+import { WrapRow } from '../components/WrapRow';
 import { useAutoSave } from '../hooks/useAutoSave';
 import { updateDeviceState } from '../store/records';
 import { selectDeviceState, selectStepById } from '../store/selectors';
@@ -16,7 +22,14 @@ import { createStylesHook } from '../theme';
 import { MissingRecordScreen } from './Practice/MissingRecordScreen';
 import { ShareTextButton } from './Summary/ShareTextButton';
 
-const REQUESTS = ['quiet', 'chat', 'directions', 'comments', 'breathing', 'stopping'];
+const ICONS_BY_REQUEST = {
+  quiet: VolumeOff,
+  chat: MessageCircle,
+  directions: Signpost,
+  comments: Clock,
+  breathing: Wind,
+  stopping: SquareParking,
+};
 const DEFAULT_REQUESTS = ['comments', 'stopping'];
 const CONFLICTING_REQUESTS = { quiet: 'chat', chat: 'quiet' };
 
@@ -28,10 +41,10 @@ export function PassengerMessageScreen({ route }) {
   const savedRequests = useSelector(state => selectDeviceState(state).passengerRequests);
   const [requests, setRequests] = useState(savedRequests ?? DEFAULT_REQUESTS);
 
-  function handleToggle(request, isChecked) {
-    const nextRequests = isChecked
-      ? [...requests.filter(other => other !== CONFLICTING_REQUESTS[request]), request]
-      : requests.filter(other => other !== request);
+  function handleToggle(request) {
+    const nextRequests = requests.includes(request)
+      ? requests.filter(other => other !== request)
+      : [...requests.filter(other => other !== CONFLICTING_REQUESTS[request]), request];
     setRequests(nextRequests);
     saveChange(updateDeviceState({ passengerRequests: nextRequests }));
   }
@@ -48,40 +61,42 @@ export function PassengerMessageScreen({ route }) {
         title={<AccentedText i18nKey="progress:passenger.title" />}
         subtitle={t('passenger.subtitle')}
       />
+      <GroupLabel title={t('passenger.requestsTitle')} />
+      <WrapRow>
+        {Object.entries(ICONS_BY_REQUEST).map(([request, icon]) => (
+          <Chip
+            key={request}
+            role="checkbox"
+            icon={icon}
+            label={t(`passenger.requests.${request}.label`)}
+            isSelected={requests.includes(request)}
+            onPress={() => handleToggle(request)}
+          />
+        ))}
+      </WrapRow>
+      <GroupLabel title={t('preview')} />
       <View style={styles.bubble}>
         <AppText selectable>{message}</AppText>
       </View>
-      <GroupLabel title={t('passenger.requestsTitle')} />
-      <Card style={styles.requests}>
-        {REQUESTS.map(request => (
-          <CheckboxRow
-            key={request}
-            label={t(`passenger.requests.${request}.label`)}
-            isChecked={requests.includes(request)}
-            onChange={isChecked => handleToggle(request, isChecked)}
-          />
-        ))}
-      </Card>
     </Screen>
   );
 }
 
 function formatMessage(t, step, requests) {
-  const sentences = REQUESTS.filter(request => requests.includes(request)).map(request =>
-    t(`passenger.requests.${request}.sentence`),
-  );
+  const sentences = Object.keys(ICONS_BY_REQUEST)
+    .filter(request => requests.includes(request))
+    .map(request => t(`passenger.requests.${request}.sentence`));
   return [
     t('passenger.opening', { title: step.title }),
     [...sentences, t('passenger.closing')].join(' '),
   ].join('\n\n');
 }
 
-const useStyles = createStylesHook(({ colors, isLargeText, radii, spacing }) => ({
+const useStyles = createStylesHook(({ colors, radii, spacing }) => ({
   bubble: {
     padding: spacing.md,
     borderRadius: radii.card,
     borderBottomRightRadius: spacing.xxs,
     backgroundColor: colors.accentSurface,
   },
-  requests: { gap: isLargeText ? spacing.xs : 0, padding: spacing.xs },
 }));

@@ -33,7 +33,7 @@ it('does not ask for quiet and small talk together', async () => {
   await renderMessage();
 
   await pressControl('checkbox', 'Quiet');
-  await pressControl('checkbox', 'A little small talk');
+  await pressControl('checkbox', 'Small talk');
 
   expect(screen.getByRole('checkbox', { name: 'Quiet' })).not.toBeChecked();
 });

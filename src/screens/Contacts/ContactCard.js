@@ -10,10 +10,13 @@ import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Icon } from '../../components/Icon';
 import { IconButton } from '../../components/IconButton';
+import { WrapRow } from '../../components/WrapRow';
 import { formatPhone } from '../../domain/phoneNumbers';
 import { useOpenUrl } from '../../hooks/useOpenUrl';
 import { useServices } from '../../services/ServicesContext';
 import { createStylesHook, useTheme } from '../../theme';
+
+const ACTION_MIN_WIDTH = 116;
 
 export function ContactCard({ contact }) {
   const { t } = useTranslation('contacts');
@@ -42,7 +45,7 @@ export function ContactCard({ contact }) {
           onPress={() => navigation.navigate('ContactEditor', { contactId: id })}
         />
       </View>
-      <View style={styles.actions}>
+      <WrapRow>
         <Button
           icon={Phone}
           label={t('card.call')}
@@ -58,7 +61,7 @@ export function ContactCard({ contact }) {
           onPress={() => openUrl(`sms:${phone}`, t('card.messageFailed', { number }))}
           style={styles.action}
         />
-      </View>
+      </WrapRow>
     </Card>
   );
 }
@@ -82,7 +85,7 @@ function Avatar({ name }) {
   );
 }
 
-const useStyles = createStylesHook(({ colors, isLargeText, radii, spacing }) => ({
+const useStyles = createStylesHook(({ colors, fontScale, radii, spacing }) => ({
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   avatar: {
     width: 48,
@@ -93,6 +96,10 @@ const useStyles = createStylesHook(({ colors, isLargeText, radii, spacing }) => 
     backgroundColor: colors.accentSurface,
   },
   text: { flex: 1, gap: 1 },
-  actions: { flexDirection: isLargeText ? 'column' : 'row', gap: spacing.xs },
-  action: isLargeText ? {} : { flex: 1, paddingHorizontal: spacing.xs },
+  action: {
+    flexGrow: 1,
+    flexBasis: ACTION_MIN_WIDTH * fontScale,
+    maxWidth: '100%',
+    paddingHorizontal: spacing.xs,
+  },
 }));

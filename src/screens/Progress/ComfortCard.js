@@ -14,7 +14,7 @@ import { createStylesHook } from '../../theme';
 import { ChartPager } from './ChartPager';
 import { ComfortChart } from './ComfortChart';
 import { ComfortList } from './ComfortList';
-import { formatDateRange } from './formatDateRange';
+import { formatDateRange } from './dateText';
 
 const PAGE_SIZE = 10;
 
@@ -38,7 +38,11 @@ export function ComfortCard({ reflections }) {
         <AppText role="heading" variant="heading">
           {t(hasExpectations ? 'chart.title' : 'chart.actualOnlyTitle')}
         </AppText>
-        <AppText variant="caption" color="textSecondary">
+        <AppText
+          variant="caption"
+          color="textSecondary"
+          style={pageCount > 1 ? styles.pagedCaption : null}
+        >
           {t(`trends.${getComfortTrend(page)}`)}
         </AppText>
       </View>
@@ -68,8 +72,10 @@ export function ComfortCard({ reflections }) {
   );
 }
 
-const useStyles = createStylesHook(({ isLargeText, sizes, spacing }) => ({
+const useStyles = createStylesHook(({ isLargeText, sizes, spacing, typography }) => ({
   header: { gap: spacing.xxs },
+  // Keeps the pager under the thumb when the caption's length changes.
+  pagedCaption: { minHeight: 2 * typography.caption.lineHeight },
   footer: { marginTop: isLargeText ? 0 : -spacing.xs, marginBottom: -spacing.xs },
   toggle: {
     minHeight: sizes.minTouchTarget,

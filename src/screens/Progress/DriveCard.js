@@ -34,7 +34,7 @@ export function DriveCard({ session }) {
       onPress={() => navigation.navigate('Reflection', { driveSessionId: id })}
       style={styles.card}
     >
-      {isLargeText ? null : icon}
+      {isLargeText ? null : <View style={styles.icon}>{icon}</View>}
       <View style={styles.text}>
         <AppText variant="label">{stepTitle}</AppText>
         <AppText variant="caption" color="textSecondary">
@@ -58,6 +58,7 @@ export function DriveCard({ session }) {
 
 const useStyles = createStylesHook(({ spacing }) => ({
   card: { flexDirection: 'row', paddingVertical: 14 },
+  icon: { padding: spacing.xxs },
   text: { flex: 1, gap: 1 },
   detail: { marginTop: spacing.xxs },
   tag: { flexDirection: 'row', marginTop: spacing.xs },

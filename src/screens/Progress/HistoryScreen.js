@@ -1,11 +1,14 @@
+import NotebookPen from 'lucide-react-native/icons/notebook-pen';
+import Wind from 'lucide-react-native/icons/wind';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/AppText';
-import { Card } from '../../components/Card';
 import { ListScreen } from '../../components/Screen/ListScreen';
+import { InfoCard } from '../Practice/InfoCard';
 import { DriveCard } from './DriveCard';
 import { ExerciseCard } from './ExerciseCard';
 
 const CARDS_BY_KIND = { drives: DriveCard, exercises: ExerciseCard };
+const EMPTY_ICONS_BY_KIND = { drives: NotebookPen, exercises: Wind };
 
 // The header fills most of the first screen, so few rows are visible at first.
 const INITIAL_ROW_COUNT = 4;
@@ -22,9 +25,9 @@ export function HistoryScreen({ kind = 'drives', sessions, header }) {
       data={sessions}
       renderItem={({ item }) => <SessionCard session={item} />}
       ListEmptyComponent={
-        <Card>
-          <AppText color="textSecondary">{t(`history.${kind}.empty`)}</AppText>
-        </Card>
+        <InfoCard icon={EMPTY_ICONS_BY_KIND[kind]} label={t('history.emptyLabel')}>
+          <AppText>{t(`history.${kind}.empty`)}</AppText>
+        </InfoCard>
       }
       initialNumToRender={INITIAL_ROW_COUNT}
       windowSize={WINDOW_SCREEN_COUNT}

@@ -20,6 +20,7 @@ import { createStylesHook } from '../../theme';
 import { InfoCard } from '../Practice/InfoCard';
 import { LadderProgressCard } from '../Practice/LadderProgressCard';
 import { ComfortCard } from './ComfortCard';
+import { preventLineBreaks } from './dateText';
 
 /** The completed steps, the comfort chart and the goals. */
 export function ProgressOverview({ now }) {
@@ -35,7 +36,7 @@ export function ProgressOverview({ now }) {
   const firstReflection = reflections.at(-1);
   const ringCaption = t('ringCaption', {
     count: reflections.length,
-    date: firstReflection && formatDate(firstReflection.startedAt),
+    date: firstReflection && preventLineBreaks(formatDate(firstReflection.startedAt)),
   });
 
   return (

@@ -1,5 +1,5 @@
-import Check from 'lucide-react-native/icons/check';
-import Minus from 'lucide-react-native/icons/minus';
+import Circle from 'lucide-react-native/icons/circle';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/AppText';
 import { ChoiceTile } from '../../components/ChoiceTile';
@@ -11,37 +11,47 @@ import { createStylesHook } from '../../theme';
 /** A checkbox for each day of the week. `value` holds values of Date#getDay. */
 export function DayPicker({ value, onChange }) {
   const { t } = useTranslation('settings');
-  const styles = useStyles();
+  const isEveryDay = DAYS_OF_WEEK.every(day => value.includes(day));
 
   function handleToggle(day) {
-    onChange(value.includes(day) ? value.filter(other => other !== day) : [...value, day].sort());
+    onChange(value.includes(day) ? value.filter(other => other !== day) : [...value, day]);
   }
 
   return (
     <WrapRow>
-      {DAYS_OF_WEEK.map(day => {
-        const isSelected = value.includes(day);
-        return (
-          <ChoiceTile
-            key={day}
-            role="checkbox"
-            aria-label={t(`days.long.${day}`)}
-            isSelected={isSelected}
-            onPress={() => handleToggle(day)}
-            style={styles.tile}
-          >
-            <Icon
-              icon={isSelected ? Check : Minus}
-              size={16}
-              color={isSelected ? 'accentText' : 'outline'}
-            />
-            <AppText variant="smallLabel" color={isSelected ? 'accentText' : 'text'}>
-              {t(`days.short.${day}`)}
-            </AppText>
-          </ChoiceTile>
-        );
-      })}
+      {DAYS_OF_WEEK.map(day => (
+        <DayTile
+          key={day}
+          label={t(`days.short.${day}`)}
+          aria-label={t(`days.long.${day}`)}
+          isSelected={value.includes(day)}
+          onPress={() => handleToggle(day)}
+        />
+      ))}
+      <DayTile
+        label={t('days.all')}
+        aria-label={t('days.allLabel')}
+        isSelected={isEveryDay}
+        onPress={() => onChange(isEveryDay ? [] : DAYS_OF_WEEK)}
+      />
     </WrapRow>
+  );
+}
+
+function DayTile({ label, isSelected, ...tileProps }) {
+  const styles = useStyles();
+
+  return (
+    <ChoiceTile role="checkbox" isSelected={isSelected} style={styles.tile} {...tileProps}>
+      <Icon
+        icon={isSelected ? CircleCheck : Circle}
+        size={16}
+        color={isSelected ? 'accentText' : 'outline'}
+      />
+      <AppText variant="smallLabel" color={isSelected ? 'accentText' : 'text'}>
+        {label}
+      </AppText>
+    </ChoiceTile>
   );
 }
 

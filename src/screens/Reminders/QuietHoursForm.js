@@ -67,7 +67,11 @@ export function QuietHoursForm() {
       {error ? <Hint message={t(`quietHours.hints.${error.code}`)} /> : null}
       {saving.error ? <Hint message={t('common:errors.saveFailed')} /> : null}
       <ButtonRow>
-        <Button variant="secondary" label={t('common:actions.save')} onPress={handleSave} />
+        <Button
+          variant={draft ? 'primary' : 'secondary'}
+          label={t('common:actions.save')}
+          onPress={handleSave}
+        />
         {times === EMPTY_TIMES ? null : (
           <Button
             variant="link"

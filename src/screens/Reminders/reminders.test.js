@@ -86,6 +86,16 @@ it('does not save a schedule without a day', async () => {
   expect((await readProfile(services)).reminderDays).toEqual([2]);
 });
 
+it('selects every day with one tap', async () => {
+  await renderSettings({ remindersOn: true });
+  await pressButton('Days and time');
+
+  await pressControl('checkbox', 'All days');
+  await pressButton('Save');
+
+  expect(screen.getByText('Every day at 10:00 AM')).toBeVisible();
+});
+
 it('closes the time picker when motion locks the app', async () => {
   const services = await renderSettings();
   await pickTime('From', '21:30');

@@ -1,7 +1,7 @@
+import { useNavigation } from '@react-navigation/native';
 import Flag from 'lucide-react-native/icons/flag';
 import Signpost from 'lucide-react-native/icons/signpost';
 import UsersRound from 'lucide-react-native/icons/users-round';
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import { ListGroup } from '../../components/ListGroup';
@@ -9,18 +9,24 @@ import { ListRow } from '../../components/ListRow';
 import { joinFacts } from '../../i18n/unitFormats';
 import { selectContacts, selectProfile } from '../../store/selectors';
 
+const MAX_LISTED_SITUATIONS = 3;
+
 export function ProfileRows() {
   const { t } = useTranslation('settings');
   const navigation = useNavigation();
   const { situations, goals } = useSelector(selectProfile);
   const contactCount = useSelector(selectContacts).length;
+  const situationSummary =
+    situations.length > MAX_LISTED_SITUATIONS
+      ? t('profile.situationCount', { count: situations.length })
+      : joinFacts(situations.map(situation => t(`common:situations.${situation}`)));
 
   return (
     <ListGroup>
       <ListRow
         icon={Signpost}
         title={t('profile.situations')}
-        subtitle={joinFacts(situations.map(situation => t(`common:situations.${situation}`)))}
+        subtitle={situationSummary}
         onPress={() => navigation.navigate('EditSituations')}
       />
       <ListRow

@@ -15,24 +15,50 @@ export function SummaryPreview({ summaryDocument: { title, subtitle, sections } 
           {subtitle}
         </AppText>
       </View>
-      {sections.map(({ heading, paragraphs }) => (
-        <View key={heading} style={styles.section}>
-          <AppText role="heading" variant="overline" color="textSecondary">
-            {heading}
-          </AppText>
-          <View style={styles.paragraphs}>
-            {paragraphs.map((paragraph, index) => (
-              <AppText key={index}>{paragraph}</AppText>
-            ))}
-          </View>
-        </View>
+      {sections.map(section => (
+        <Section key={section.heading} {...section} />
       ))}
     </ListGroup>
+  );
+}
+
+function Section({ heading, text, items, entries }) {
+  const styles = useStyles();
+
+  return (
+    <View style={styles.section}>
+      <AppText role="heading" variant="overline" color="textSecondary">
+        {heading}
+      </AppText>
+      {text ? <AppText>{text}</AppText> : null}
+      {items.map(item => (
+        <View key={item} style={styles.item}>
+          <AppText aria-hidden color="accentText">
+            •
+          </AppText>
+          <AppText style={styles.itemText}>{item}</AppText>
+        </View>
+      ))}
+      {entries.map((entry, index) => (
+        <View key={index} accessible style={styles.entry}>
+          <AppText variant="smallLabel">{entry.title}</AppText>
+          <AppText color="textSecondary">{entry.text}</AppText>
+        </View>
+      ))}
+    </View>
   );
 }
 
 const useStyles = createStylesHook(({ colors, spacing }) => ({
   header: { gap: 2, padding: spacing.md, backgroundColor: colors.accentSurface },
   section: { gap: spacing.xxs, paddingHorizontal: spacing.md, paddingVertical: 14 },
-  paragraphs: { gap: spacing.md },
+  item: { flexDirection: 'row', gap: spacing.xs },
+  itemText: { flex: 1 },
+  entry: {
+    gap: 2,
+    marginTop: spacing.sm,
+    paddingLeft: spacing.sm,
+    borderLeftWidth: 2,
+    borderLeftColor: colors.border,
+  },
 }));

@@ -1,49 +1,54 @@
 import { isCompletion } from '../../domain/reflections';
 import { joinFacts } from '../../i18n/unitFormats';
+import { formatDateRange } from '../Progress/dateText';
 import { formatComfort } from '../Progress/formatComfort';
-import { formatDateRange } from '../Progress/formatDateRange';
 
 /**
- * @typedef {object} SummaryDocument
- * @property {string} title
- * @property {string} subtitle
- * @property {Array<{heading: string, paragraphs: string[]}>} sections
+ * @typedef {object} SummarySection
+ * @property {string} heading
+ * @property {string} text
+ * @property {string[]} items Shown with bullets.
+ * @property {Array<{title: string, text: string}>} entries
+ *
+ * @typedef {{title: string, subtitle: string, sections: SummarySection[]}} SummaryDocument
  */
 
 const joinLines = lines => lines.filter(Boolean).join('\n');
-const listItems = items => joinLines(items.map(item => item && `• ${item}`));
 
 function formatStep(t, title, { situation, level }) {
   const situationName = t(`common:situations.${situation}`);
   return `${title} ${t('progress:summary.stepDetails', { situation: situationName, level })}`;
 }
 
-function formatExpectations(t, { comparedCount, easierCount, harderCount }) {
-  const sameCount = comparedCount - easierCount - harderCount;
-  return t('progress:summary.expectations', { easierCount, sameCount, harderCount });
-}
-
-function formatReflection({ t, formatDate }, reflection, includesNotes) {
-  const outcome = isCompletion(reflection) && t('progress:history.completion');
-  return joinLines([
-    joinFacts([formatDate(reflection.startedAt), outcome]),
-    formatStep(t, reflection.stepTitle, reflection),
-    formatComfort(t, reflection),
-    includesNotes && reflection.note && t('progress:summary.note', { note: reflection.note }),
-  ]);
-}
-
-function formatReflections(formats, { listedReflections, reflectionCount }, includesNotes) {
-  const { t } = formats;
-  const listedCount = listedReflections.length;
-  const introduction = joinLines([
-    listedCount > 0 && t('progress:summary.scale'),
-    listedCount < reflectionCount && t('progress:summary.truncated', { listedCount }),
-  ]);
+function listStepFacts(t, { completedCount, activeStep }) {
   return [
-    introduction,
-    ...listedReflections.map(reflection => formatReflection(formats, reflection, includesNotes)),
-  ];
+    completedCount > 0 && t('progress:summary.completed', { count: completedCount }),
+    activeStep &&
+      t('progress:summary.activeStep', { step: formatStep(t, activeStep.title, activeStep) }),
+  ].filter(Boolean);
+}
+
+function listPeriodFacts(t, { reflectionCount, exerciseCount, expectations }) {
+  const { comparedCount, easierCount, harderCount } = expectations;
+  const sameCount = comparedCount - easierCount - harderCount;
+  return [
+    t('progress:summary.reflectionCount', { count: reflectionCount }),
+    exerciseCount > 0 && t('progress:summary.exerciseCount', { count: exerciseCount }),
+    comparedCount > 0 &&
+      t('progress:summary.expectations', { easierCount, sameCount, harderCount }),
+  ].filter(Boolean);
+}
+
+function buildReflectionEntry({ t, formatDate }, reflection, includesNotes) {
+  const outcome = isCompletion(reflection) && t('progress:history.completion');
+  return {
+    title: joinFacts([formatDate(reflection.startedAt), outcome]),
+    text: joinLines([
+      formatStep(t, reflection.stepTitle, reflection),
+      formatComfort(t, reflection),
+      includesNotes && reflection.note && t('progress:summary.note', { note: reflection.note }),
+    ]),
+  };
 }
 
 /**
@@ -52,26 +57,20 @@ function formatReflections(formats, { listedReflections, reflectionCount }, incl
  */
 export function buildSummaryDocument(formats, { summary, profile, includesNotes }) {
   const { t, formatDate } = formats;
-  const { startDate, endDate, activeStep, completedCount, expectations } = summary;
-  const paragraphsBySection = {
-    situations: [profile.situations.map(name => t(`common:situations.${name}`)).join(', ')],
-    goals: [listItems(profile.goals)],
-    steps: [
-      listItems([
-        completedCount > 0 && t('progress:summary.completed', { count: completedCount }),
-        activeStep &&
-          t('progress:summary.activeStep', { step: formatStep(t, activeStep.title, activeStep) }),
+  const { startDate, endDate, listedReflections, reflectionCount } = summary;
+  const listedCount = listedReflections.length;
+  const contentBySection = {
+    situations: { text: profile.situations.map(name => t(`common:situations.${name}`)).join(', ') },
+    goals: { items: profile.goals },
+    steps: { items: listStepFacts(t, summary) },
+    period: { items: listPeriodFacts(t, summary) },
+    reflections: {
+      text: joinLines([
+        listedCount > 0 && t('progress:summary.scale'),
+        listedCount < reflectionCount && t('progress:summary.truncated', { listedCount }),
       ]),
-    ],
-    period: [
-      listItems([
-        t('progress:summary.reflectionCount', { count: summary.reflectionCount }),
-        summary.exerciseCount > 0 &&
-          t('progress:summary.exerciseCount', { count: summary.exerciseCount }),
-        expectations.comparedCount > 0 && formatExpectations(t, expectations),
-      ]),
-    ],
-    reflections: formatReflections(formats, summary, includesNotes),
+      entries: listedReflections.map(item => buildReflectionEntry(formats, item, includesNotes)),
+    },
   };
 
   return {
@@ -79,21 +78,25 @@ export function buildSummaryDocument(formats, { summary, profile, includesNotes 
     subtitle: startDate
       ? formatDateRange(formats, startDate, endDate)
       : t('progress:summary.allTime', { date: formatDate(endDate) }),
-    sections: Object.entries(paragraphsBySection)
-      .map(([key, paragraphs]) => ({
+    sections: Object.entries(contentBySection)
+      .map(([key, { text = '', items = [], entries = [] }]) => ({
         heading: t(`progress:summary.sections.${key}`),
-        paragraphs: paragraphs.filter(Boolean),
+        text,
+        items,
+        entries,
       }))
-      .filter(({ paragraphs }) => paragraphs.length > 0),
+      .filter(({ text, items }) => text !== '' || items.length > 0),
   };
+}
+
+function formatSection({ heading, text, items, entries }) {
+  return [
+    joinLines([heading.toUpperCase(), text, ...items.map(item => `• ${item}`)]),
+    ...entries.map(entry => joinLines([entry.title, entry.text])),
+  ].join('\n\n');
 }
 
 /** @param {SummaryDocument} summaryDocument */
 export function formatSummaryText({ title, subtitle, sections }) {
-  return [
-    joinLines([title, subtitle]),
-    ...sections.map(({ heading, paragraphs }) =>
-      joinLines([heading.toUpperCase(), paragraphs.join('\n\n')]),
-    ),
-  ].join('\n\n');
+  return [joinLines([title, subtitle]), ...sections.map(formatSection)].join('\n\n');
 }
