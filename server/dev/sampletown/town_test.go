@@ -35,6 +35,10 @@ func TestAlderbrook(t *testing.T) {
 		}
 		return testserver.RequireOK[api.RouteSearchResult](t, server.Send(t, http.MethodPost, "/routes/search", request)).Routes
 	}
+	searchLoops := func(t *testing.T, situation api.Situation, durationS int) []api.Route {
+		request := api.PracticeRouteRequest{Origin: api.Waypoint{Label: new("14 Orchard Lane")}, Situation: situation, TargetDurationS: durationS}
+		return testserver.RequireOK[api.PracticeRouteResult](t, server.Send(t, http.MethodPost, "/routes/practice", request)).Routes
+	}
 
 	t.Run("every sample address has a route", func(t *testing.T) {
 		for _, address := range sampletown.ListSampleAddresses() {
@@ -69,13 +73,15 @@ func TestAlderbrook(t *testing.T) {
 		assert.Contains(t, searchRoutes(t, "14 Orchard Lane", "Gull Point Lighthouse")[0].Flags, api.RouteFlagFerry)
 	})
 
+	t.Run("the via points of a long loop fit a navigator link", func(t *testing.T) {
+		for _, route := range searchLoops(t, "rain", 2400) {
+			assert.LessOrEqual(t, len(route.ViaPoints), 9)
+		}
+	})
+
 	t.Run("every situation has a loop of about the requested duration", func(t *testing.T) {
 		for _, situation := range []api.Situation{"highways", "bridges", "merging", "night", "rain", "busyIntersections", "parking", "passengers", "afterIncident"} {
-			request := api.PracticeRouteRequest{Origin: api.Waypoint{Label: new("14 Orchard Lane")}, Situation: situation, TargetDurationS: 600}
-
-			result := testserver.RequireOK[api.PracticeRouteResult](t, server.Send(t, http.MethodPost, "/routes/practice", request))
-
-			assert.InEpsilon(t, request.TargetDurationS, result.Routes[0].DurationS, 0.25, situation)
+			assert.InEpsilon(t, 600, searchLoops(t, situation, 600)[0].DurationS, 0.25, situation)
 		}
 	})
 }

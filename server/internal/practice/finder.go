@@ -6,10 +6,8 @@
 package practice
 
 import (
-	"cmp"
 	"context"
 	"errors"
-	"slices"
 
 	"github.com/paulmach/orb"
 
@@ -64,12 +62,14 @@ func (f *Finder) FindLoops(ctx context.Context, request Request) ([]routing.Rout
 		return nil, &routing.WaypointError{Err: err}
 	}
 	s := &search{f, ctx, origin, request.TargetDurationS}
-	routesByGoal, err := s.findRoutes(s.listGoals(request), f.getRoadProfile(request))
-	if err != nil {
-		return nil, err
+	goals, roads := s.listGoals(request), f.getRoadProfile(request)
+	routes, err := s.findRoutes(goals, roads)
+	if err != nil || roads == f.ordinaryRoads || fitsNavigatorLink(routes[0]) {
+		return routes, err
 	}
-	if routes := slices.Concat(routesByGoal...); len(routes) > 0 {
-		return routes, nil
+	// A long drive on back streets needs more via points than one that also uses through roads.
+	if ordinaryRoutes, err := s.findRoutes(goals, f.ordinaryRoads); err != nil || fitsNavigatorLink(ordinaryRoutes[0]) {
+		return ordinaryRoutes, err
 	}
-	return nil, cmp.Or(ctx.Err(), ErrNoFeature)
+	return routes, nil
 }

@@ -8,12 +8,12 @@ import (
 )
 
 const (
-	maxLoopCount = 3
-	// A shorter bridge is usually a culvert, which a driver does not notice.
-	minBridgeLengthM  = 30
-	minHighwayLengthM = 500
-	highwayFeatures   = roadgraph.Highway | roadgraph.Merge
+	maxLoopCount    = 3
+	highwayFeatures = roadgraph.Highway | roadgraph.Merge
 )
+
+// minLengthsM leaves out what a driver hardly notices; a shorter bridge is usually a culvert.
+var minLengthsM = map[roadgraph.FeatureSet]float64{roadgraph.Bridge: 30, roadgraph.Highway: 500, roadgraph.Merge: 500}
 
 // Situation is a value of Situation in openapi.yaml. Those without a constant get quiet streets.
 type Situation string
@@ -66,7 +66,7 @@ func (s *search) listFeatureGoals(features []roadgraph.FeatureSet) []goal {
 			continue
 		}
 		goals = append(goals, goal{feature, maxLoopCount / len(features), feature.HasAny(highwayFeatures), func(outbound *routing.Tree) []passage {
-			passages := s.findPassages(feature, slices.Concat(s.listOriginEdges(), outbound.Edges()))
+			passages := s.findPassages(feature, slices.Concat(s.listOriginEdges(), outbound.Edges()), minLengthsM[feature])
 			return slices.DeleteFunc(passages, func(p passage) bool { return !s.isWorthPractising(feature, p) })
 		}})
 	}
@@ -84,8 +84,7 @@ func (s *search) listFixedGoals(feature roadgraph.FeatureSet, passages []passage
 func (s *search) isWorthPractising(feature roadgraph.FeatureSet, p passage) bool {
 	road := s.graph.GetRoad(p.edges[1])
 	if feature == roadgraph.Bridge {
-		isLongEnough := s.graph.GetSegment(p.edges[1]).StructureLengthM >= minBridgeLengthM && p.lengthM >= minBridgeLengthM
-		return isLongEnough && road.Class != roadgraph.ClassService && !road.Features.HasAny(roadgraph.Highway)
+		return road.Class != roadgraph.ClassService && !road.Features.HasAny(roadgraph.Highway)
 	}
 	return road.Class != roadgraph.ClassService && s.graph.GetRoad(p.edges[0]).Class != roadgraph.ClassService
 }

@@ -43,3 +43,13 @@ func TestMergingUsesADividedTrunkRoadThatIsNoHighway(t *testing.T) {
 	assert.Len(t, listFeatures(findLoops(t, sketch, practice.SituationMerging, 360)[0], roadgraph.Merge), 1)
 	requireNoFeature(t, sketch, practice.SituationHighways)
 }
+
+func TestTargetHighwayIsOfferedEvenUnder500Metres(t *testing.T) {
+	sketch := motorwayMap.WithWay("qd", "access=no").WithWay("re", "access=no")
+	target := practice.Target{Feature: roadgraph.Highway, Point: sketch.GetPoints("b")[0]}
+
+	routes, err := tryRequest(t, sketch, practice.Request{Situation: practice.SituationHighways, TargetDurationS: 180, Target: &target})
+
+	require.NoError(t, err)
+	assert.Contains(t, sketch.GetNames(routes[0].Geometry...), "bnpc")
+}

@@ -39,7 +39,7 @@ func (p *planner) orderRoutes(loops []describedLoop) []routing.Route {
 // removeInferior keeps the loops that are about as good as the best. Any car park or quiet street
 // will do, so one that takes more exposure or too many via points can be avoided.
 func (p *planner) removeInferior(loops []describedLoop) []describedLoop {
-	hasTooManyViaPoints := func(l describedLoop) bool { return len(l.route.ViaPoints) > maxViaPointCount }
+	hasTooManyViaPoints := func(l describedLoop) bool { return !fitsNavigatorLink(l.route) }
 	if fitting := slices.DeleteFunc(slices.Clone(loops), hasTooManyViaPoints); len(fitting) > 0 {
 		loops = fitting
 	}

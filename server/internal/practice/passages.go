@@ -24,14 +24,14 @@ type passage struct {
 	carPark  *roadgraph.CarPark
 }
 
-// findPassages returns the passages of feature that start with one of approaches.
-func (s *search) findPassages(feature roadgraph.FeatureSet, approaches []roadgraph.EdgeID) []passage {
+// findPassages returns the passages of feature that start with one of approaches and are at least minLengthM long.
+func (s *search) findPassages(feature roadgraph.FeatureSet, approaches []roadgraph.EdgeID, minLengthM float64) []passage {
 	var passages []passage
 	for _, approach := range approaches {
 		for _, turn := range s.graph.GetTurns(approach) {
 			entered := turn.Features | s.graph.GetRoad(turn.To).Features&^s.graph.GetRoad(approach).Features
 			if entered.HasAny(feature) {
-				passages = append(passages, s.followToExits(feature, approach, turn.To)...)
+				passages = append(passages, s.followToExits(feature, approach, turn.To, minLengthM)...)
 			}
 		}
 	}
@@ -40,7 +40,7 @@ func (s *search) findPassages(feature roadgraph.FeatureSet, approaches []roadgra
 
 // followToExits returns a passage from approach through first to each of the nearest ways off feature.
 // Its cost is the duration, so that it keeps to a highway's mainline and not to a pair of ramps.
-func (s *search) followToExits(feature roadgraph.FeatureSet, approach, first roadgraph.EdgeID) []passage {
+func (s *search) followToExits(feature roadgraph.FeatureSet, approach, first roadgraph.EdgeID, minLengthM float64) []passage {
 	var finished []passage
 	pending := []passage{{edges: []roadgraph.EdgeID{approach, first}}}
 	isSettled := map[roadgraph.EdgeID]bool{}
@@ -56,7 +56,7 @@ func (s *search) followToExits(feature roadgraph.FeatureSet, approach, first roa
 
 		if isPartOf(feature, s.graph.GetRoad(edge)) {
 			pending = append(pending, s.listContinuations(feature, current)...)
-		} else if !feature.HasAny(highwayFeatures) || current.lengthM >= minHighwayLengthM {
+		} else if current.lengthM >= minLengthM {
 			finished = append(finished, current)
 		}
 	}

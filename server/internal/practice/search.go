@@ -1,6 +1,7 @@
 package practice
 
 import (
+	"cmp"
 	"context"
 	"slices"
 
@@ -38,7 +39,7 @@ type originTrees struct {
 }
 
 // findRoutes returns the routes of each goal, from the smallest scope that has any.
-func (s *search) findRoutes(goals []goal, roads *roadProfile) ([][]routing.Route, error) {
+func (s *search) findRoutes(goals []goal, roads *roadProfile) ([]routing.Route, error) {
 	routesByGoal := make([][]routing.Route, len(goals))
 	for _, current := range s.listScopes(goals) {
 		var pendingIndexes []int
@@ -66,7 +67,15 @@ func (s *search) findRoutes(goals []goal, roads *roadProfile) ([][]routing.Route
 			routesByGoal[index] = results[position]
 		}
 	}
-	return routesByGoal, nil
+	routes := slices.Concat(routesByGoal...)
+	if err := s.ctx.Err(); err != nil || len(routes) == 0 {
+		return nil, cmp.Or(err, ErrNoFeature)
+	}
+	// A goal's nearest feature can be hours away, and then its loop comes last.
+	slices.SortStableFunc(routes, func(a, b routing.Route) int {
+		return cmp.Compare(max(a.DurationS, 2*s.targetDurationS), max(b.DurationS, 2*s.targetDurationS))
+	})
+	return routes, nil
 }
 
 // listScopes admits a ferry only as a goal, and a highway only as a goal or as the last resort.

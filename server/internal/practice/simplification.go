@@ -26,6 +26,10 @@ type guidedLoop struct {
 	viaIndexes []int
 }
 
+func fitsNavigatorLink(route routing.Route) bool {
+	return len(route.ViaPoints) <= maxViaPointCount
+}
+
 // locateViaPoints converts the via points of l's route to indexes.
 func (p *planner) locateViaPoints(l loop, viaPoints []routing.ViaPoint) guidedLoop {
 	guided := guidedLoop{loop: l}

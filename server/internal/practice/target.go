@@ -12,7 +12,7 @@ import (
 
 const (
 	// A feature of a route is located at its start, which fixes the direction of travel too.
-	maxTargetStartDistanceM = 5
+	maxExactTargetDistanceM = 5
 	// Any other point may lie anywhere along the feature.
 	maxTargetDistanceM         = 60
 	maxTargetEntranceDistanceM = 5000
@@ -35,32 +35,46 @@ func (s *search) listTargetGoals(target Target) []goal {
 	}
 }
 
-// findPassagesAt returns the passages of feature that start at point or, failing that, pass it.
+// findPassagesAt returns the passages of feature that start at point or, failing that, pass closest to it.
 func (s *search) findPassagesAt(feature roadgraph.FeatureSet, point orb.Point) []passage {
-	var approaches []roadgraph.EdgeID
+	passages := s.findPassages(feature, s.listEdgesAround(point), 0)
+	exactBound, looseBound := geo.NewBoundAroundPoint(point, maxExactTargetDistanceM), geo.NewBoundAroundPoint(point, maxTargetDistanceM)
+	for _, isMatch := range []func(passage) bool{
+		func(p passage) bool { return s.startsWithin(p, exactBound) },
+		func(p passage) bool { return s.passesWithin(p, exactBound) },
+		func(p passage) bool { return s.passesWithin(p, looseBound) },
+	} {
+		matches := slices.DeleteFunc(slices.Clone(passages), func(p passage) bool { return !isMatch(p) })
+		// The user chose this feature, so it is offered even when it is under the minimum length.
+		if slices.ContainsFunc(matches, func(p passage) bool { return p.lengthM >= minLengthsM[feature] }) {
+			matches = slices.DeleteFunc(matches, func(p passage) bool { return p.lengthM < minLengthsM[feature] })
+		}
+		if len(matches) > 0 {
+			return matches
+		}
+	}
+	return nil
+}
+
+func (s *search) listEdgesAround(point orb.Point) []roadgraph.EdgeID {
+	var edges []roadgraph.EdgeID
 	bound := geo.NewBoundAroundPoint(point, maxTargetEntranceDistanceM)
 	for _, segment := range s.graph.Segments {
 		if bound.Contains(s.graph.Points[segment.FirstPoint]) || bound.Contains(s.graph.Points[segment.EndPoint-1]) {
 			for edge := segment.FirstEdge; edge < segment.EndEdge; edge++ {
-				approaches = append(approaches, edge)
+				edges = append(edges, edge)
 			}
 		}
 	}
+	return edges
+}
 
-	var starting, passing []passage
-	vicinity := geo.NewBoundAroundPoint(point, maxTargetDistanceM)
-	isInVicinity := func(edge roadgraph.EdgeID) bool {
-		return len(clip.LineString(vicinity, s.graph.GetGeometry(s.graph.Edges[edge].Segment))) > 0
-	}
-	for _, p := range s.findPassages(feature, approaches) {
-		if start := s.graph.GetPointAt(p.edges[1], 0); geo.Distance(start, point) <= maxTargetStartDistanceM {
-			starting = append(starting, p)
-		} else if vicinity.Contains(start) || slices.ContainsFunc(p.edges[1:len(p.edges)-1], isInVicinity) {
-			passing = append(passing, p)
-		}
-	}
-	if len(starting) > 0 {
-		return starting
-	}
-	return passing
+func (s *search) startsWithin(p passage, bound orb.Bound) bool {
+	return bound.Contains(s.graph.GetPointAt(p.edges[1], 0))
+}
+
+func (s *search) passesWithin(p passage, bound orb.Bound) bool {
+	return s.startsWithin(p, bound) || slices.ContainsFunc(p.edges[1:len(p.edges)-1], func(edge roadgraph.EdgeID) bool {
+		return len(clip.LineString(bound, s.graph.GetGeometry(s.graph.Edges[edge].Segment))) > 0
+	})
 }
