@@ -18,11 +18,6 @@ type mapObject struct {
 	point orb.Point
 }
 
-// Point implements orb.Pointer.
-func (object mapObject) Point() orb.Point {
-	return object.point
-}
-
 // outline is a way or relation whose nodes have not been read yet.
 type outline struct {
 	tags    osm.Tags
@@ -49,7 +44,7 @@ func BuildIndex(ctx context.Context, path string, onProgress func(fraction float
 		}
 	}
 	e.locateOutlines()
-	return indexObjects(e.objects)
+	return indexObjects(e.objects), nil
 }
 
 func (e *extractor) addRelation(relation *osm.Relation) {

@@ -14,19 +14,15 @@ type indexBuilder struct {
 	surroundings *surroundings
 }
 
-func indexObjects(objects []mapObject) (*Index, error) {
-	surroundings, err := indexSurroundings(objects)
-	if err != nil {
-		return nil, err
-	}
-	builder := indexBuilder{surroundings: surroundings}
+func indexObjects(objects []mapObject) *Index {
+	builder := indexBuilder{surroundings: indexSurroundings(objects)}
 	builder.addLandmarks(objects)
 	for _, street := range builder.groupStreets(objects) {
 		builder.addStreet(street)
 	}
 	builder.addPostcodes(objects)
 	builder.addWords()
-	return &builder.Index, nil
+	return &builder.Index
 }
 
 func (b *indexBuilder) addLandmarks(objects []mapObject) {

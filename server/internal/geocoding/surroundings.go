@@ -2,17 +2,13 @@ package geocoding
 
 import (
 	"cmp"
-	"errors"
-	"fmt"
 	"strings"
 
 	"github.com/paulmach/orb"
 	"github.com/paulmach/orb/geo"
-	"github.com/paulmach/orb/quadtree"
 )
 
 const (
-	metersPerDegree      = 111_320
 	neighborCount        = 7
 	maxNeighborDistanceM = 400
 	// nearbyAreaCount is how many settlements, and how many districts, a query may name for a place.
@@ -29,31 +25,26 @@ var areaRadiiM = map[string]float64{
 
 // surroundings answers what lies around a point. Extracts often clip administrative boundaries, so it uses none.
 type surroundings struct {
-	cityAddresses, settlements, districts, streets *quadtree.Quadtree
+	cityAddresses, settlements, districts, streets objectTree
 }
 
-func indexSurroundings(objects []mapObject) (*surroundings, error) {
-	world := orb.Bound{Min: orb.Point{-180, -90}, Max: orb.Point{180, 90}}
-	s := &surroundings{quadtree.New(world), quadtree.New(world), quadtree.New(world), quadtree.New(world)}
+func indexSurroundings(objects []mapObject) *surroundings {
+	s := &surroundings{}
 	for index := range objects {
 		object := &objects[index]
-		var err error
 		switch placeType := object.tags.Find("place"); {
 		case placeType == "city" || placeType == "town" || placeType == "village":
-			err = s.settlements.Add(object)
+			s.settlements.addObject(object)
 		case areaRadiiM[placeType] > 0:
-			err = s.districts.Add(object)
+			s.districts.addObject(object)
 		case isStreet(object.tags) || hasAddress(object.tags):
-			err = s.streets.Add(object)
+			s.streets.addObject(object)
 		}
 		if object.tags.Find("addr:city") != "" {
-			err = errors.Join(err, s.cityAddresses.Add(object))
-		}
-		if err != nil {
-			return nil, fmt.Errorf("index the object at lat %v, lng %v: %w", object.point.Lat(), object.point.Lon(), err)
+			s.cityAddresses.addObject(object)
 		}
 	}
-	return s, nil
+	return s
 }
 
 // getLocality returns the town in the object's label.
@@ -64,7 +55,7 @@ func (s *surroundings) getLocality(object mapObject) string {
 	if city := s.getNeighborsCity(object.point, maxNeighborDistanceM); city != "" {
 		return city
 	}
-	if nearest := findNearest(s.settlements, object.point, 1, maxSettlementDistanceM); len(nearest) > 0 {
+	if nearest := s.settlements.findNearest(object.point, 1, maxSettlementDistanceM); len(nearest) > 0 {
 		return nearest[0].tags.Find("name")
 	}
 	return s.getNeighborsCity(object.point, areaRadiiM["village"])
@@ -73,7 +64,7 @@ func (s *surroundings) getLocality(object mapObject) string {
 // getNeighborsCity returns the commonest addr:city among the nearest objects that have one.
 func (s *surroundings) getNeighborsCity(point orb.Point, maxDistanceM float64) string {
 	commonest, counts := "", map[string]int{}
-	for _, neighbor := range findNearest(s.cityAddresses, point, neighborCount, maxDistanceM) {
+	for _, neighbor := range s.cityAddresses.findNearest(point, neighborCount, maxDistanceM) {
 		city := neighbor.tags.Find("addr:city")
 		if counts[city]++; counts[city] > counts[commonest] {
 			commonest = city
@@ -85,8 +76,8 @@ func (s *surroundings) getNeighborsCity(point orb.Point, maxDistanceM float64) s
 // listNearbyTokens returns the tokens of the settlements and districts around point.
 func (s *surroundings) listNearbyTokens(point orb.Point) []string {
 	var names []string
-	for _, tree := range []*quadtree.Quadtree{s.settlements, s.districts} {
-		for _, area := range findNearest(tree, point, nearbyAreaCount, maxSettlementDistanceM) {
+	for _, tree := range []*objectTree{&s.settlements, &s.districts} {
+		for _, area := range tree.findNearest(point, nearbyAreaCount, maxSettlementDistanceM) {
 			if geo.Distance(point, area.point) <= areaRadiiM[area.tags.Find("place")] {
 				names = append(append(names, area.tags.Find("name")), listAlternativeNames(area.tags)...)
 			}
@@ -96,18 +87,8 @@ func (s *surroundings) listNearbyTokens(point orb.Point) []string {
 }
 
 func (s *surroundings) getNearestStreetName(point orb.Point) string {
-	if nearest := findNearest(s.streets, point, 1, maxStreetDistanceM); len(nearest) > 0 {
+	if nearest := s.streets.findNearest(point, 1, maxStreetDistanceM); len(nearest) > 0 {
 		return cmp.Or(getAddressStreet(nearest[0].tags), nearest[0].tags.Find("name"))
 	}
 	return ""
-}
-
-// findNearest returns up to count objects, nearest first. It measures in degrees, so its reach to
-// the east and west is less than maxDistanceM away from the equator.
-func findNearest(tree *quadtree.Quadtree, point orb.Point, count int, maxDistanceM float64) []*mapObject {
-	var objects []*mapObject
-	for _, pointer := range tree.KNearest(nil, point, count, maxDistanceM/metersPerDegree) {
-		objects = append(objects, pointer.(*mapObject))
-	}
-	return objects
 }
