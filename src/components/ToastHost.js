@@ -1,5 +1,5 @@
 import { createContext, useCallback, useContext, useEffect, useState } from 'react';
-import Animated, { FadeInUp } from 'react-native-reanimated';
+import Animated, { FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useServices } from '../services/ServicesContext';
 import { createStylesHook } from '../theme';
@@ -33,7 +33,7 @@ export function ToastHost({ children }) {
     <ToastContext value={showToast}>
       {children}
       {toast ? (
-        <Animated.View entering={FadeInUp} style={[styles.toast, { top: insets.top }]}>
+        <Animated.View entering={FadeInDown} style={[styles.toast, { bottom: insets.bottom }]}>
           <AppText variant="smallLabel" color="background" align="center">
             {toast.message}
           </AppText>
@@ -53,7 +53,8 @@ const useStyles = createStylesHook(({ colors, radii, shadows, sizes, spacing }) 
     position: 'absolute',
     left: sizes.screenPadding,
     right: sizes.screenPadding,
-    marginTop: spacing.xs,
+    // Clears the tab bar, or a screen's footer.
+    marginBottom: sizes.buttonHeight * 2,
     padding: spacing.md,
     borderRadius: radii.row,
     backgroundColor: colors.text,
