@@ -52,5 +52,5 @@ const useStyles = createStylesHook(({ colors, isLargeText, radii, shadows, sizes
     padding: spacing.xxs,
     borderRadius: radii.card - spacing.xxs,
   },
-  selected: { backgroundColor: colors.surface, boxShadow: shadows.floating },
+  selected: { backgroundColor: colors.surfaceRaised, boxShadow: shadows.floating },
 }));

@@ -18,6 +18,7 @@ const TEXT_COLORS = [
 const SURFACE_COLORS = ['background', 'surface', 'surfaceMuted', 'accentSurface'];
 const TEXT_PAIRS = [
   ...TEXT_COLORS.flatMap(text => SURFACE_COLORS.map(surface => [text, surface])),
+  ['text', 'surfaceRaised'],
   ['onAccent', 'accent'],
   ['background', 'text'],
   ['successText', 'successSurface'],
