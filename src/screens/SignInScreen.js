@@ -54,6 +54,7 @@ export function SignInScreen({ navigation, route }) {
         autoComplete="email"
         autoCorrect={false}
         inputMode="email"
+        returnKeyType="send"
         value={text}
         hint={isSubmitted ? hint : null}
         onChangeText={handleChangeText}

@@ -70,6 +70,7 @@ it.each([
   ['with a byte-order mark', text => `\ufeff${text}`],
   ['with CRLF', text => `${text}\n`.replaceAll('\n', '\r\n')],
   ['with tabs', text => JSON.stringify(JSON.parse(text), null, '\t')],
+  ['with local times', text => text.replaceAll('05T09:00:00.000Z', '05 14:30:00+05:30')],
   ['on one line', text => JSON.stringify(JSON.parse(text))],
 ])('restores equal data from a file saved %s', async (_, saveAgain) => {
   await phone.dispatch(commitChanges({ records: createSampleHistory({ dayCount: 7 }) }));

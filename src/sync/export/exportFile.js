@@ -3,7 +3,7 @@ import { findInvalidField } from '../../data/recordValidation';
 const FORMAT = 'layby-export';
 const FORMAT_VERSION = 1;
 const DERIVED_STEP_FIELDS = ['status', 'attempts', 'completedAt'];
-
+const ZONED_TIME = /^\d{4}-\d\d-\d\d[T ][\d:.]+(Z|[+-]\d\d:\d\d)$/;
 const MAX_EXPORT_SIZE_MB = 64;
 
 export class ExportFileError extends Error {
@@ -23,11 +23,19 @@ function addDerivedFields(record, derivedStep) {
   return { ...record, data: { ...record.data, ...Object.fromEntries(derivedFields) } };
 }
 
-function removeDerivedFields(record) {
-  if (record?.type !== 'step' || !record.data) {
+// Lists sort timestamps as strings, and some JSON tools rewrite them in local time.
+function normalizeTimestamp(field, value) {
+  const isTimestamp = field.endsWith('At') && typeof value === 'string' && ZONED_TIME.test(value);
+  return (isTimestamp && new Date(value.replace(' ', 'T')).toJSON()) || value;
+}
+
+function normalizeRecord(record) {
+  if (!record?.data) {
     return record;
   }
-  const fields = Object.entries(record.data).filter(([key]) => !DERIVED_STEP_FIELDS.includes(key));
+  const fields = Object.entries(record.data)
+    .filter(([field]) => record.type !== 'step' || !DERIVED_STEP_FIELDS.includes(field))
+    .map(([field, value]) => [field, normalizeTimestamp(field, value)]);
   return { ...record, data: Object.fromEntries(fields) };
 }
 
@@ -87,7 +95,7 @@ export function parseExport(text) {
     throw new ExportFileError('wrong_encoding');
   }
 
-  const plainRecords = records.map(removeDerivedFields);
+  const plainRecords = records.map(normalizeRecord);
   plainRecords.forEach((record, index) => {
     const field = findInvalidField(record);
     if (field) {
