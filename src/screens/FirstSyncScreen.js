@@ -55,7 +55,7 @@ export function FirstSyncScreen({ navigation }) {
       </LandscapeCard>
       {errorCode ? (
         <>
-          <Hint message={t('firstSync.paused')} />
+          <Hint message={t('firstSync.pausedHint')} />
           <Button
             label={t('common:actions.retry')}
             isLoading={isRunning}

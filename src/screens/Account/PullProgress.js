@@ -7,7 +7,7 @@ import { selectSyncState } from '../../store/accountSelectors';
 
 export function PullProgress() {
   const { t } = useTranslation('account');
-  const { pullProgress } = useSelector(selectSyncState);
+  const { errorCode, isRunning, pullProgress } = useSelector(selectSyncState);
 
   function describeProgress() {
     if (!pullProgress) {
@@ -22,7 +22,7 @@ export function PullProgress() {
   const { fraction, text } = describeProgress();
   return (
     <>
-      <AppText variant="label">{text}</AppText>
+      <AppText variant="label">{errorCode && !isRunning ? t('firstSync.paused') : text}</AppText>
       <ProgressBar fraction={fraction} label={t('firstSync.progressLabel')} />
     </>
   );
