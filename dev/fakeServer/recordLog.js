@@ -28,7 +28,7 @@ export function readPage(log, cursor, pageSize) {
     .filter(entry => entry.revision > startRevision)
     .sort((left, right) => left.revision - right.revision);
   const page = entries.slice(0, pageSize);
-  const nextCursor = createUuid();
+  const nextCursor = cursor && page.length === 0 ? cursor : createUuid();
   log.revisionsByCursor[nextCursor] = page.at(-1)?.revision ?? startRevision;
   return {
     records: page.map(entry => entry.record),

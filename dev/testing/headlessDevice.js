@@ -58,12 +58,16 @@ export async function syncInOrder(...devices) {
 /** Runs action once, after the server has handled the device's next request with that method. */
 export function interceptNextResponse({ services: { network } }, method, action) {
   const { fetch } = network;
+  const removeInterceptor = () => {
+    network.fetch = fetch;
+  };
   network.fetch = async request => {
     const response = await fetch(request);
     if (request.method === method) {
-      network.fetch = fetch;
+      removeInterceptor();
       await action();
     }
     return response;
   };
+  return removeInterceptor;
 }

@@ -52,6 +52,12 @@ async function switchAccount(device, email, canRemoveProgress) {
   return shouldRemoveProgress;
 }
 
+async function syncWithActionAfterPush(device, action) {
+  const removeInterceptor = interceptNextResponse(device, 'PUT', action);
+  await device.runSync();
+  removeInterceptor();
+}
+
 /** Creates three phones on one account, and the commands that a property test runs on them. */
 export async function createSyncSimulation(random) {
   const faults = [];
@@ -101,13 +107,9 @@ export async function createSyncSimulation(random) {
       faults.length = 0;
     },
     runOverlappingSyncs: () => Promise.all(devices.map(device => device.runSync())),
-    async editDuringSync(device, edit) {
-      const { network } = device.services;
-      const { fetch } = network;
-      interceptNextResponse(device, 'PUT', () => commands.editRecord(device, edit));
-      await device.runSync();
-      network.fetch = fetch;
-    },
+    editDuringSync: (device, edit) =>
+      syncWithActionAfterPush(device, () => commands.editRecord(device, edit)),
+    restoreServerDuringSync: device => syncWithActionAfterPush(device, commands.restoreServer),
     repeatPush: (device, { index }) => server.repeatPush(index),
     restartApp: device => device.restartApp(),
     async switchAccount(device, { prefersRemoval }) {

@@ -105,6 +105,12 @@ for (const [serverName, server] of Object.entries(SERVERS)) {
       expect(await pullProgress(cursor)).toMatchObject(expected);
     });
 
+    test('keeps the cursor when nothing changed', async () => {
+      const { cursor } = await pullProgress();
+
+      expect(await pullProgress(cursor)).toMatchObject({ records: [], cursor });
+    });
+
     test('gives a repeated record a new revision', async () => {
       const { cursor } = await pullProgress();
 

@@ -48,6 +48,7 @@ const command = fc.oneof(
   defineCommand(1, 'switchAccount', { prefersRemoval: fc.boolean() }),
   defineCommand(1, 'backUpServer'),
   defineCommand(1, 'restoreServer'),
+  defineCommand(1, 'restoreServerDuringSync'),
 );
 
 let nowMs;
