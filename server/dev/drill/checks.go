@@ -33,7 +33,7 @@ func checkAvailability(phases []phase, samples []sample) error {
 				routeSearchCount++
 			}
 			if !entry.isSuccess() && !phase.permitsFailure(entry) {
-				unexpectedCounts[fmt.Sprintf("%s with status %d", entry.operation, entry.status)]++
+				unexpectedCounts[fmt.Sprintf("%s with status %d %s", entry.operation, entry.status, entry.errorBody)]++
 			}
 		}
 		if len(unexpectedCounts) > 0 || routeSearchCount == 0 {

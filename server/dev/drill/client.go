@@ -32,6 +32,7 @@ type sample struct {
 	operation  operation
 	start, end time.Time
 	status     int
+	errorBody  string
 }
 
 func (s sample) isSuccess() bool {
@@ -78,6 +79,9 @@ func (c *client) callAPI(ctx context.Context, operation operation, method, path 
 		return ctx.Err()
 	}
 	entry.end = time.Now()
+	if !entry.isSuccess() {
+		entry.errorBody = string(bytes.TrimSpace(responseBody))
+	}
 	c.samples.addSample(entry)
 	switch {
 	case err != nil:

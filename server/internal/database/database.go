@@ -3,6 +3,7 @@ package database
 
 import (
 	"context"
+	"database/sql"
 	"database/sql/driver"
 	"errors"
 	"fmt"
@@ -12,6 +13,8 @@ import (
 	"time"
 
 	"github.com/jackc/pgx/v5/pgconn"
+	"github.com/jackc/pgx/v5/pgxpool"
+	"github.com/jackc/pgx/v5/stdlib"
 	"gorm.io/driver/postgres"
 	"gorm.io/gorm"
 	"gorm.io/gorm/logger"
@@ -19,38 +22,58 @@ import (
 
 const (
 	maxConnectionCount = 20
-	maxIdleDuration    = 5 * time.Minute
 	connectTimeout     = 10 * time.Second
 )
 
 // SQLSTATE classes: connection exception, insufficient resources and operator intervention.
 var unavailableErrorClasses = []string{"08", "53", "57"}
 
+// poolConnector lets database/sql close the pgx pool behind it.
+type poolConnector struct {
+	driver.Connector
+	pool *pgxpool.Pool
+}
+
+func (c poolConnector) Close() error {
+	c.pool.Close()
+	return nil
+}
+
 // Open returns a connection pool that has answered one ping.
 func Open(ctx context.Context, databaseURL string) (*gorm.DB, error) {
-	db, err := gorm.Open(postgres.Open(databaseURL), &gorm.Config{
-		// GORM's logger prints bound values, which include addresses and notes.
-		Logger:                 logger.Discard,
-		DisableAutomaticPing:   true,
-		SkipDefaultTransaction: true,
-	})
+	pool, err := createPool(ctx, databaseURL)
 	if err != nil {
 		return nil, fmt.Errorf("open DATABASE_URL: %w", err)
 	}
-	pool, err := db.DB()
-	if err != nil {
-		return nil, err
-	}
-	pool.SetMaxOpenConns(maxConnectionCount)
-	pool.SetMaxIdleConns(maxConnectionCount)
-	pool.SetConnMaxIdleTime(maxIdleDuration)
-
 	ctx, cancel := context.WithTimeout(ctx, connectTimeout)
 	defer cancel()
 	if err := pool.PingContext(ctx); err != nil {
 		return nil, errors.Join(fmt.Errorf("connect to DATABASE_URL: %w", err), pool.Close())
 	}
-	return db, nil
+	return gorm.Open(postgres.New(postgres.Config{Conn: pool}), &gorm.Config{
+		// GORM's logger prints bound values, which include addresses and notes.
+		Logger:                 logger.Discard,
+		DisableAutomaticPing:   true,
+		SkipDefaultTransaction: true,
+	})
+}
+
+// createPool pools with pgx, which serves waiting requests in order. database/sql picks one at
+// random, so under load a few wait until their deadline.
+func createPool(ctx context.Context, databaseURL string) (*sql.DB, error) {
+	config, err := pgxpool.ParseConfig(databaseURL)
+	if err != nil {
+		return nil, err
+	}
+	config.MaxConns = maxConnectionCount
+	config.ConnConfig.ConnectTimeout = connectTimeout
+	pgxPool, err := pgxpool.NewWithConfig(ctx, config)
+	if err != nil {
+		return nil, err
+	}
+	pool := sql.OpenDB(poolConnector{Connector: stdlib.GetPoolConnector(pgxPool), pool: pgxPool})
+	pool.SetMaxIdleConns(0)
+	return pool, nil
 }
 
 // Close closes the connection pool of db.
