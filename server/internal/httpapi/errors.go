@@ -2,6 +2,7 @@ package httpapi
 
 import (
 	"context"
+	"database/sql"
 	"errors"
 	"math"
 	"net/http"
@@ -78,7 +79,8 @@ func classifyError(err error) *apperror.Error {
 	if errors.Is(err, context.Canceled) {
 		return apperror.New(apperror.Unavailable, "the client cancelled the request")
 	}
-	if database.IsUnavailable(err) || errors.Is(err, context.DeadlineExceeded) {
+	// database/sql rolls a transaction back when its context ends, and then reports ErrTxDone.
+	if database.IsUnavailable(err) || errors.Is(err, context.DeadlineExceeded) || errors.Is(err, sql.ErrTxDone) {
 		return apperror.New(apperror.Unavailable, "the service is temporarily unavailable").WithCause(err)
 	}
 	return apperror.New(apperror.Internal, "internal server error").WithCause(err)

@@ -1,6 +1,7 @@
 package httpapi
 
 import (
+	"database/sql"
 	"errors"
 	"fmt"
 	"testing"
@@ -28,6 +29,10 @@ func TestDatabaseShutdownIsReportedAsUnavailable(t *testing.T) {
 	adminShutdown := &pgconn.PgError{Code: "57P01"}
 
 	assert.Equal(t, apperror.Unavailable, classifyError(fmt.Errorf("lock account: %w", adminShutdown)).Code)
+}
+
+func TestInterruptedTransactionIsReportedAsUnavailable(t *testing.T) {
+	assert.Equal(t, apperror.Unavailable, classifyError(sql.ErrTxDone).Code)
 }
 
 func TestUnexpectedErrorIsNotSentToTheClient(t *testing.T) {
