@@ -1,4 +1,5 @@
 import { createDriveRecord, createStepRecord } from '../../dev/sampleData/practiceRecords';
+import { SAMPLE_MAP_NOTE, SAMPLE_ROUTE, SAMPLE_STEP } from '../../dev/sampleData/sampleRecords';
 import {
   locateButton,
   MORNING,
@@ -37,6 +38,7 @@ function createOptions(activeStep, ...records) {
 const EMPTY = {};
 const HISTORY = { sampleDayCount: 8 };
 const ACTIVE = createOptions(step, higherStep);
+const ROUTE = createOptions(SAMPLE_STEP, SAMPLE_ROUTE, SAMPLE_MAP_NOTE);
 const STATIONARY = createOptions(stationaryStep);
 const LONGEST = createOptions(
   longestStep,
@@ -150,6 +152,7 @@ export const screenStates = [
   defineState('editor-save-failure', ACTIVE, showLadder, failWrites, press('Edit step', 'Save')),
   defineState('drive', ACTIVE, press('Start step'), choose('2, Tense')),
   defineState('drive-longest', LONGEST, press('Start step')),
+  defineState('drive-route', ROUTE, press('Start step')),
   defineState('drive-manual', DENIED, press('Start step')),
   defineState(
     'drive-stationary',
@@ -175,6 +178,7 @@ export const screenStates = [
     fillText(`${LONGEST_NOTE}!`),
   ),
   defineState('reflection-skipped', SKIPPED, press(/Add how your last drive felt/)),
+  defineState('reflection-unrecorded', ACTIVE, OPEN_STEP, press(/I already did this/)),
   defineState('reflection-edit', COMPLETED, EDIT_REFLECTION, choose('Repeat step')),
   defineState('reflection-delete', COMPLETED, EDIT_REFLECTION, press('Delete reflection')),
   defineState('tips', EMPTY, press(/Bridge tip/)),

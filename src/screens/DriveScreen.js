@@ -66,8 +66,8 @@ function ParkedState({ step }) {
       {step.isStationary ? null : <ManualModeBanner />}
       <TipCard step={step} rotationOffset={1 + step.attempts} />
       <LastReflectionCard stepId={step.id} />
-      <ExpectedComfortField value={expectedComfort} onChange={setExpectedComfort} />
       {step.isStationary ? null : <StepRouteCard stepId={step.id} isOfferHidden />}
+      <ExpectedComfortField value={expectedComfort} onChange={setExpectedComfort} />
     </StepHeroScreen>
   );
 }
