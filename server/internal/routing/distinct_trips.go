@@ -78,12 +78,10 @@ func (selection *tripSelection) addLegVariations(base trip, legIndex int, platea
 			candidate := slices.Clone(base)
 			candidate[legIndex] = alternative
 			share := selection.getDistinctShare(candidate)
-			if share > nearestShare && selection.countRevisits(alternative) <= selection.countRevisits(base[legIndex]) {
-				if share >= minDistinctShare {
-					selection.add(candidate)
-				} else {
-					nearest, nearestShare = candidate, share
-				}
+			if share >= minDistinctShare && !selection.hasAddedLoop(alternative, base[legIndex]) {
+				selection.add(candidate)
+			} else if len(base) > 1 && share > nearestShare && !selection.hasAddedLoop(alternative, base[legIndex]) {
+				nearest, nearestShare = candidate, share
 			}
 			return len(selection.trips) < maxRouteCount
 		})
@@ -103,6 +101,12 @@ func (selection *tripSelection) getDistinctShare(candidate trip) float64 {
 		share = min(share, selection.router.getShareOutside(candidate, selected))
 	}
 	return share
+}
+
+// hasAddedLoop allows alternative the loops of original, which may have to circle a block.
+func (selection *tripSelection) hasAddedLoop(alternative, original leg) bool {
+	revisitCount := selection.countRevisits(alternative)
+	return revisitCount > 0 && revisitCount > selection.countRevisits(original)
 }
 
 // countRevisits counts the times that current returns to a junction it has passed.

@@ -1,6 +1,10 @@
 package routing
 
-import "layby/internal/roadgraph"
+import (
+	"slices"
+
+	"layby/internal/roadgraph"
+)
 
 // maxFeatureFreeStretch is the longest duration, relative to the best trip's, at which a trip is
 // offered for lacking highways or bridges.
@@ -11,7 +15,10 @@ const maxFeatureFreeStretch = 2
 func (p *planner) addFeatureFreeTrips(best trip, waypoints []Waypoint, preferences Preferences) []trip {
 	const highway, bridge = roadgraph.Highway, roadgraph.Bridge
 	hasFeature := func(legs trip, feature roadgraph.FeatureSet) bool {
-		return p.getExcludedFeatures(legs, preferences.withForbidden(feature)).HasAny(feature)
+		model := newCostModel(p.graph, Preferences{Avoided: feature, MinAvoidedLengthM: preferences.MinAvoidedLengthM})
+		return slices.ContainsFunc(legs, func(current leg) bool {
+			return slices.ContainsFunc(current.Edges, func(edge roadgraph.EdgeID) bool { return model.getExcludedOnRoad(edge) != 0 })
+		})
 	}
 	findTripWithout := func(features roadgraph.FeatureSet) (legs trip, isFound bool) {
 		if unavoidable := preferences.Avoided &^ preferences.Forbidden; unavoidable.HasAny(features) {
