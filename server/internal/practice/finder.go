@@ -39,12 +39,13 @@ type Finder struct {
 // NewFinder prepares the penalties of router's edges.
 func NewFinder(router *routing.Router) *Finder {
 	graph := router.Graph()
+	uTurnPenalties := buildUTurnPenalties(graph)
 	finder := &Finder{
 		router:        router,
 		graph:         graph,
-		ordinaryRoads: newRoadProfile(graph, getOrdinaryRoadRatio, 1),
-		quietRoads:    newRoadProfile(graph, getQuietRoadRatio, quietReachFactor),
-		litRoads:      newRoadProfile(graph, getLitRoadRatio, quietReachFactor+unlitRatio),
+		ordinaryRoads: newRoadProfile(graph, uTurnPenalties, getOrdinaryRoadRatio, 1),
+		quietRoads:    newRoadProfile(graph, uTurnPenalties, getQuietRoadRatio, quietReachFactor),
+		litRoads:      newRoadProfile(graph, uTurnPenalties, getLitRoadRatio, quietReachFactor+unlitRatio),
 	}
 	for _, road := range graph.Roads {
 		finder.mappedFeatures |= road.Features

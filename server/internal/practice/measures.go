@@ -12,7 +12,7 @@ const (
 	// Exposure is in metres: the length driven on confining features, plus these for entering a feature.
 	junctionExposureM  = 100
 	confiningExposureM = 300
-	uTurnExposureM     = 150
+	uTurnExposureM     = 250
 )
 
 // measures describe a run of edges up to the start of its last edge, so that adjoining runs add up.
@@ -20,6 +20,8 @@ type measures struct {
 	durationS, lengthM, penaltyS float64
 	exposureM, confinedM         float64
 	roadChangeCount              int
+	// previousEdge is the last edge measured, since a U-turn can span two runs.
+	previousEdge roadgraph.EdgeID
 }
 
 func (p *planner) addMeasures(m measures, edges []roadgraph.EdgeID) measures {
@@ -39,12 +41,13 @@ func (p *planner) addMeasures(m measures, edges []roadgraph.EdgeID) measures {
 			m.exposureM += confiningExposureM
 		case entered.HasAny(junctionFeatures):
 			m.exposureM += junctionExposureM
-		case isUTurn(p.graph, edge, next) && !p.graph.Edges[edge].IsAccessOnly:
+		case endsInUTurn(p.graph, m.previousEdge, edge, next):
 			m.exposureM += uTurnExposureM
 		}
 		if road != nextRoad && (road.Name != nextRoad.Name || road.Name == "") {
 			m.roadChangeCount++
 		}
+		m.previousEdge = edge
 	}
 	return m
 }
@@ -57,7 +60,7 @@ func (p *planner) addPartialEdge(m measures, edge roadgraph.EdgeID, share float6
 }
 
 func (p *planner) measureFromOrigin(edges []roadgraph.EdgeID) measures {
-	return p.addMeasures(p.addPartialEdge(measures{}, edges[0], -p.getOriginFraction(edges[0])), edges)
+	return p.addMeasures(p.addPartialEdge(measures{previousEdge: edges[0]}, edges[0], -p.getOriginFraction(edges[0])), edges)
 }
 
 func (p *planner) addMeasuresToOrigin(m measures, edges []roadgraph.EdgeID) measures {

@@ -7,8 +7,6 @@ import (
 )
 
 const (
-	// deadEndPenalty keeps a loop out of dead ends, which are where the graph permits a U-turn.
-	deadEndPenalty   = 180 * roadgraph.Second
 	unlitRatio       = 1.5
 	quietReachFactor = 1.2
 )
@@ -30,13 +28,10 @@ type roadProfile struct {
 	penalties []roadgraph.Duration
 }
 
-func newRoadProfile(graph *roadgraph.Graph, getRatio func(*roadgraph.Road) float64, reachFactor float64) *roadProfile {
-	penalties := make([]roadgraph.Duration, len(graph.Edges))
+func newRoadProfile(graph *roadgraph.Graph, uTurnPenalties []roadgraph.Duration, getRatio func(*roadgraph.Road) float64, reachFactor float64) *roadProfile {
+	penalties := slices.Clone(uTurnPenalties)
 	for edge := range roadgraph.EdgeID(len(graph.Edges)) {
-		penalties[edge] = roadgraph.Duration(getRatio(graph.GetRoad(edge)) * float64(graph.Edges[edge].Duration))
-		if slices.ContainsFunc(graph.GetTurns(edge), func(turn roadgraph.Turn) bool { return isUTurn(graph, edge, turn.To) }) {
-			penalties[edge] += deadEndPenalty
-		}
+		penalties[edge] += roadgraph.Duration(getRatio(graph.GetRoad(edge)) * float64(graph.Edges[edge].Duration))
 	}
 	return &roadProfile{getRatio, reachFactor, penalties}
 }
@@ -65,8 +60,4 @@ func getLitRoadRatio(road *roadgraph.Road) float64 {
 		return getQuietRoadRatio(road)
 	}
 	return getQuietRoadRatio(road) + unlitRatio
-}
-
-func isUTurn(graph *roadgraph.Graph, from, to roadgraph.EdgeID) bool {
-	return graph.Edges[from].Segment == graph.Edges[to].Segment && graph.Edges[from].IsReversed != graph.Edges[to].IsReversed
 }
