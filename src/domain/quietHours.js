@@ -1,5 +1,3 @@
-import { createLocalDate, getTimeOfDay } from './timeOfDay';
-
 /** Quiet hours include quietStart, exclude quietEnd, and may span midnight. Null means off. */
 export function isInQuietHours(timeOfDay, quietHours) {
   if (!quietHours) {
@@ -11,18 +9,13 @@ export function isInQuietHours(timeOfDay, quietHours) {
     : timeOfDay >= quietStart || timeOfDay < quietEnd;
 }
 
-/** Returns whether the quiet hours that contain timeOfDay end on the following day. */
-export function endsOnNextDay(timeOfDay, { quietEnd }) {
-  return timeOfDay > quietEnd;
-}
-
-/** Moves a date inside quiet hours to the next quietEnd. */
-export function applyQuietHours(date, quietHours) {
-  const timeOfDay = getTimeOfDay(date);
+/** Moves a timeOfDay ("HH:mm") inside quiet hours to quietEnd. delayDays is 1 across midnight. */
+export function applyQuietHours(timeOfDay, quietHours) {
   if (!isInQuietHours(timeOfDay, quietHours)) {
-    return date;
+    return { timeOfDay, delayDays: 0 };
   }
-  return createLocalDate(date, quietHours.quietEnd, endsOnNextDay(timeOfDay, quietHours) ? 1 : 0);
+  const { quietEnd } = quietHours;
+  return { timeOfDay: quietEnd, delayDays: timeOfDay > quietEnd ? 1 : 0 };
 }
 
 /** @returns {{code: string, fields: string[]} | null} Null when the times can be saved. */

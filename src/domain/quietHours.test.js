@@ -5,33 +5,33 @@ const DAYTIME = { quietStart: '09:00', quietEnd: '17:00' };
 
 describe('applyQuietHours', () => {
   it.each([
-    ['keeps the minute before quietStart', '2027-01-09T21:59', '2027-01-09T21:59'],
-    ['moves quietStart itself to the next day', '2027-01-09T22:00', '2027-01-10T07:00'],
-    ['moves the last minute of a year into the next', '2027-12-31T23:59', '2028-01-01T07:00'],
-    ['moves midnight to the same day', '2027-01-10T00:00', '2027-01-10T07:00'],
-    ['moves the minute before quietEnd', '2027-01-10T06:59', '2027-01-10T07:00'],
-    ['keeps quietEnd itself', '2027-01-10T07:00', '2027-01-10T07:00'],
-  ])('across midnight, %s', (_, localTime, expectedLocalTime) => {
-    expect(applyQuietHours(new Date(localTime), OVERNIGHT)).toEqual(new Date(expectedLocalTime));
+    ['keeps the minute before quietStart', '21:59', '21:59', 0],
+    ['moves quietStart itself to the next day', '22:00', '07:00', 1],
+    ['moves the minute before midnight to the next day', '23:59', '07:00', 1],
+    ['moves midnight within its day', '00:00', '07:00', 0],
+    ['moves the minute before quietEnd', '06:59', '07:00', 0],
+    ['keeps quietEnd itself', '07:00', '07:00', 0],
+  ])('across midnight, %s', (_, reminderTime, timeOfDay, delayDays) => {
+    expect(applyQuietHours(reminderTime, OVERNIGHT)).toEqual({ timeOfDay, delayDays });
   });
 
   it.each([
-    ['keeps the minute before quietStart', '2027-01-09T08:59', '2027-01-09T08:59'],
-    ['moves quietStart itself', '2027-01-09T09:00', '2027-01-09T17:00'],
-    ['keeps quietEnd itself', '2027-01-09T17:00', '2027-01-09T17:00'],
-    ['keeps the minute after quietEnd', '2027-01-09T17:01', '2027-01-09T17:01'],
-  ])('within one day, %s', (_, localTime, expectedLocalTime) => {
-    expect(applyQuietHours(new Date(localTime), DAYTIME)).toEqual(new Date(expectedLocalTime));
+    ['keeps the minute before quietStart', '08:59', '08:59'],
+    ['moves quietStart itself', '09:00', '17:00'],
+    ['keeps quietEnd itself', '17:00', '17:00'],
+    ['keeps the minute after quietEnd', '17:01', '17:01'],
+  ])('within one day, %s', (_, reminderTime, timeOfDay) => {
+    expect(applyQuietHours(reminderTime, DAYTIME)).toEqual({ timeOfDay, delayDays: 0 });
   });
 
   it('moves a time to the following midnight when quietEnd is 00:00', () => {
     const quietHours = { quietStart: '22:00', quietEnd: '00:00' };
 
-    expect(applyQuietHours(new Date(2027, 0, 9, 23), quietHours)).toEqual(new Date(2027, 0, 10));
+    expect(applyQuietHours('23:00', quietHours)).toEqual({ timeOfDay: '00:00', delayDays: 1 });
   });
 
   it('keeps a time when quiet hours are off', () => {
-    expect(applyQuietHours(new Date(2027, 0, 9, 23), null)).toEqual(new Date(2027, 0, 9, 23));
+    expect(applyQuietHours('23:00', null)).toEqual({ timeOfDay: '23:00', delayDays: 0 });
   });
 });
 

@@ -1,7 +1,9 @@
 import { addHours } from 'date-fns/addHours';
 import { addSeconds } from 'date-fns/addSeconds';
-import { applyQuietHours } from './quietHours';
-import { createLocalDate } from './timeOfDay';
+import { fromZonedTime } from 'date-fns-tz/fromZonedTime';
+import { toZonedTime } from 'date-fns-tz/toZonedTime';
+import { applyQuietHours, isInQuietHours } from './quietHours';
+import { getTimeOfDay } from './timeOfDay';
 
 /** Values of Date#getDay, in the order of display. */
 export const DAYS_OF_WEEK = [1, 2, 3, 4, 5, 6, 0];
@@ -15,21 +17,35 @@ const DRIVE_SUSPENSION_HOURS = 12;
 // The system rejects a time that has passed before its turn to be scheduled.
 const SCHEDULING_MARGIN_S = 5;
 
-/** Returns the times of the upcoming reminders of profile, earliest first. */
-export function getReminderTimes({ profile, now, isDriving }) {
+/** Returns the calendar day that is dayOffset days after that of zonedDate, as a UTC midnight. */
+function getCalendarDay(zonedDate, dayOffset) {
+  return new Date(
+    Date.UTC(zonedDate.getFullYear(), zonedDate.getMonth(), zonedDate.getDate() + dayOffset),
+  );
+}
+
+/**
+ * Returns the times of the upcoming reminders of profile, earliest first. timeZone is explicit
+ * because Date in Hermes keeps the previous zone until the process restarts.
+ */
+export function getReminderTimes({ profile, now, timeZone, isDriving }) {
   const { remindersOn, reminderDays, reminderTime, quietHours } = profile;
   if (!remindersOn) {
     return [];
   }
+  const zonedNow = toZonedTime(now, timeZone);
+  const { timeOfDay, delayDays } = applyQuietHours(reminderTime, quietHours);
   const earliestTime = isDriving
     ? addHours(now, DRIVE_SUSPENSION_HOURS)
     : addSeconds(now, SCHEDULING_MARGIN_S);
-  // The offsets start at -1, because quiet hours can move yesterday's reminder into today.
-  const dayOffsets = Array.from({ length: SCHEDULE_LENGTH_DAYS + 1 }, (_, index) => index - 1);
+  // A time that daylight saving skips resolves to the hour before, which can be a quiet one.
+  const isQuiet = date => isInQuietHours(getTimeOfDay(toZonedTime(date, timeZone)), quietHours);
 
-  return dayOffsets
-    .map(dayOffset => createLocalDate(now, reminderTime, dayOffset))
-    .filter(date => reminderDays.includes(date.getDay()))
-    .map(date => applyQuietHours(date, quietHours))
-    .filter(date => date > earliestTime);
+  return Array.from({ length: SCHEDULE_LENGTH_DAYS }, (_, dayOffset) => dayOffset)
+    .filter(offset =>
+      reminderDays.includes(getCalendarDay(zonedNow, offset - delayDays).getUTCDay()),
+    )
+    .map(offset => getCalendarDay(zonedNow, offset).toISOString().split('T')[0])
+    .map(isoDate => fromZonedTime(`${isoDate}T${timeOfDay}:00`, timeZone))
+    .filter(date => date > earliestTime && !isQuiet(date));
 }

@@ -94,6 +94,7 @@
  * @typedef {object} LocaleService
  * @property {() => string} getRegion ISO 3166-1 alpha-2, upper case.
  * @property {() => boolean} uses24HourClock
+ * @property {() => string} getTimeZone The IANA name of the phone's current time zone.
  *
  * @typedef {object} NetworkService
  * @property {(request: Request) => Promise<Response>} fetch

@@ -1,4 +1,4 @@
-import { endsOnNextDay, isInQuietHours } from '../../domain/quietHours';
+import { applyQuietHours } from '../../domain/quietHours';
 import { DAYS_OF_WEEK } from '../../domain/reminders';
 
 const GROUP_KEYS_BY_DAYS = { '': 'none', '1,2,3,4,5': 'weekdays', '1,2,3,4,5,6,0': 'everyDay' };
@@ -17,9 +17,10 @@ export function formatReminderDays(t, reminderDays) {
 
 /** Says when a reminder inside quiet hours arrives. Returns null for any other. */
 export function formatQuietHoursShift({ t, formatTimeOfDay }, { reminderTime, quietHours }) {
-  if (!isInQuietHours(reminderTime, quietHours)) {
+  const { timeOfDay, delayDays } = applyQuietHours(reminderTime, quietHours);
+  if (timeOfDay === reminderTime) {
     return null;
   }
-  const dayKey = endsOnNextDay(reminderTime, quietHours) ? 'nextDay' : 'sameDay';
-  return t(`settings:reminders.shift.${dayKey}`, { time: formatTimeOfDay(quietHours.quietEnd) });
+  const dayKey = delayDays > 0 ? 'nextDay' : 'sameDay';
+  return t(`settings:reminders.shift.${dayKey}`, { time: formatTimeOfDay(timeOfDay) });
 }

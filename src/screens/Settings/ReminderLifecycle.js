@@ -24,12 +24,14 @@ function selectScheduleInputs(state) {
   };
 }
 
-async function replaceNotifications(notifications, t, { profile, isDriving, permissionStatus }) {
+async function replaceNotifications({ notifications, locale }, t, inputs) {
+  const { profile, isDriving, permissionStatus } = inputs;
   await notifications.cancelAllNotifications();
   if (permissionStatus !== 'granted') {
     return;
   }
-  for (const triggerAt of getReminderTimes({ profile, now: new Date(), isDriving })) {
+  const timeZone = locale.getTimeZone();
+  for (const triggerAt of getReminderTimes({ profile, now: new Date(), timeZone, isDriving })) {
     await notifications.scheduleNotification({
       id: `reminder-${triggerAt.getTime()}`,
       title: t('reminders.notification.title'),
@@ -43,7 +45,7 @@ async function replaceNotifications(notifications, t, { profile, isDriving, perm
 export function ReminderLifecycle() {
   const { t } = useTranslation('settings');
   const dispatch = useDispatch();
-  const { notifications } = useServices();
+  const { notifications, locale } = useServices();
   const isForeground = useIsForeground();
   const inputs = useSelector(selectScheduleInputs, isEqual);
   const [foregroundCount, setForegroundCount] = useState(0);
@@ -65,13 +67,13 @@ export function ReminderLifecycle() {
   useEffect(() => {
     if (foregroundCount > 0) {
       mutex
-        .runExclusive(() => replaceNotifications(notifications, t, inputs))
+        .runExclusive(() => replaceNotifications({ notifications, locale }, t, inputs))
         .then(
           () => dispatch(schedulingSucceeded()),
           () => dispatch(schedulingFailed()),
         );
     }
-  }, [dispatch, notifications, t, mutex, inputs, foregroundCount]);
+  }, [dispatch, notifications, locale, t, mutex, inputs, foregroundCount]);
 
   return null;
 }

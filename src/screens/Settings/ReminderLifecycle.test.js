@@ -5,7 +5,6 @@ import { parkCar, startDrive } from '../../../dev/testing/driveActions';
 import { createSyncedDevice } from '../../../dev/testing/headlessDevice';
 import { renderOnboardedApp } from '../../../dev/testing/renderApp';
 import { returnToForeground } from '../../../dev/testing/settingsActions';
-import { restoreTimeZone, setTimeZone } from '../../../dev/testing/timeZone';
 import { advanceTime, openTab, pressControl } from '../../../dev/testing/userActions';
 import { updateProfile } from '../../store/records';
 
@@ -14,6 +13,7 @@ const TUESDAY_REMINDER = new Date('2027-01-12T10:00-05:00');
 
 async function renderWithReminders({ services = createFakeServices(), records } = {}) {
   services.notifications.setPermissionStatus('granted');
+  services.locale.setTimeZone('America/New_York');
   const app = await renderOnboardedApp({ services, records, profile: { remindersOn: true } });
   const getTimes = () =>
     services.notifications.getScheduledNotifications().map(({ triggerAt }) => triggerAt);
@@ -21,11 +21,8 @@ async function renderWithReminders({ services = createFakeServices(), records } 
 }
 
 beforeEach(() => {
-  setTimeZone('America/New_York');
-  jest.useFakeTimers({ now: new Date(2027, 0, 9, 9) });
+  jest.useFakeTimers({ now: new Date('2027-01-09T09:00-05:00') });
 });
-
-afterEach(restoreTimeZone);
 
 it('leaves no duplicates after a foreground and a restart', async () => {
   const { getTimes, restartApp } = await renderWithReminders();
@@ -39,9 +36,9 @@ it('leaves no duplicates after a foreground and a restart', async () => {
 });
 
 it('replaces every reminder with one at the local time of a new time zone', async () => {
-  const { getTimes } = await renderWithReminders();
+  const { getTimes, services } = await renderWithReminders();
 
-  setTimeZone('America/Los_Angeles');
+  services.locale.setTimeZone('America/Los_Angeles');
   await returnToForeground();
 
   expect(getTimes()[0]).toEqual(new Date('2027-01-09T10:00-08:00'));
@@ -51,10 +48,10 @@ it('replaces every reminder with one at the local time of a new time zone', asyn
 it('extends the schedule on a later foreground', async () => {
   const { getTimes } = await renderWithReminders();
 
-  jest.setSystemTime(new Date(2027, 5, 5, 9));
+  jest.setSystemTime(new Date('2027-06-05T09:00-04:00'));
   await returnToForeground();
 
-  expect(getTimes()[0]).toEqual(new Date(2027, 5, 5, 10));
+  expect(getTimes()[0]).toEqual(new Date('2027-06-05T10:00-04:00'));
 });
 
 it('withholds the next reminder during a drive session, and restores it after parking', async () => {
@@ -93,5 +90,5 @@ it('follows a change that arrives from another phone', async () => {
   await otherDevice.dispatch(updateProfile({ reminderTime: '18:30' }));
   await Promise.all([otherDevice.runSync(), advanceTime(10_000)]);
 
-  expect(getTimes()[0]).toEqual(new Date(2027, 0, 9, 18, 30));
+  expect(getTimes()[0]).toEqual(new Date('2027-01-09T18:30-05:00'));
 });

@@ -15,3 +15,12 @@ it("reads the phone's region", () => {
 it("reads the phone's clock format", () => {
   expect(createLocaleService().uses24HourClock()).toBe(true);
 });
+
+it('reads a time zone that changed after the service was created', () => {
+  const locale = createLocaleService();
+  jest
+    .spyOn(Intl.DateTimeFormat.prototype, 'resolvedOptions')
+    .mockReturnValueOnce({ timeZone: 'Asia/Kolkata' });
+
+  expect(locale.getTimeZone()).toBe('Asia/Kolkata');
+});
