@@ -71,6 +71,7 @@ export function PassengerMessageScreen({ route }) {
             label={t(`passenger.requests.${request}.label`)}
             isSelected={requests.includes(request)}
             onPress={() => handleToggle(request)}
+            style={styles.chip}
           />
         ))}
       </WrapRow>
@@ -93,6 +94,7 @@ function formatMessage(t, step, requests) {
 }
 
 const useStyles = createStylesHook(({ colors, radii, spacing }) => ({
+  chip: { flexGrow: 1 },
   bubble: {
     padding: spacing.md,
     borderRadius: radii.card,

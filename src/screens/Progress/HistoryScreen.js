@@ -16,7 +16,6 @@ const WINDOW_SCREEN_COUNT = 9;
 
 /** A virtualised list of `sessions` under `header`. `kind` is drives or exercises. */
 export function HistoryScreen({ kind = 'drives', sessions, header }) {
-  const { t } = useTranslation('progress');
   const SessionCard = CARDS_BY_KIND[kind];
 
   return (
@@ -24,13 +23,19 @@ export function HistoryScreen({ kind = 'drives', sessions, header }) {
       header={header}
       data={sessions}
       renderItem={({ item }) => <SessionCard session={item} />}
-      ListEmptyComponent={
-        <InfoCard icon={EMPTY_ICONS_BY_KIND[kind]} label={t('history.emptyLabel')}>
-          <AppText>{t(`history.${kind}.empty`)}</AppText>
-        </InfoCard>
-      }
+      ListEmptyComponent={<EmptyHistory kind={kind} />}
       initialNumToRender={INITIAL_ROW_COUNT}
       windowSize={WINDOW_SCREEN_COUNT}
     />
+  );
+}
+
+function EmptyHistory({ kind }) {
+  const { t } = useTranslation('progress');
+
+  return (
+    <InfoCard icon={EMPTY_ICONS_BY_KIND[kind]} label={t('history.emptyLabel')}>
+      <AppText>{t(`history.${kind}.empty`)}</AppText>
+    </InfoCard>
   );
 }
