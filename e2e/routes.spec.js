@@ -14,11 +14,11 @@ import {
   openStep,
 } from './support/routeActions';
 
-// The fastest route takes Willow Brook bridge on both legs, and each leg has a way round it.
-const BROOK_TRIP = {
-  origin: '42 Willow Avenue',
-  stops: ['60 Willow Avenue'],
-  destination: '38 Willow Avenue',
+// The fastest route has a bridge on both legs, and each leg has a way round it.
+const BRIDGE_TRIP = {
+  origin: 'Riverside Park',
+  stops: ['Northfield School'],
+  destination: 'Old Mill Museum',
 };
 
 async function getLastLink(device) {
@@ -39,7 +39,7 @@ test('compares routes with a stop and hands one to the navigator', async ({ open
 
 test('holds a bridge-free route with via points in order with the stop', async ({ openDevice }) => {
   const { page, ...device } = await openDevice();
-  await fillPlanner(page, BROOK_TRIP);
+  await fillPlanner(page, BRIDGE_TRIP);
   await page.getByRole('checkbox', { name: 'Bridges' }).click();
   const {
     stops,

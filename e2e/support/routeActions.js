@@ -1,5 +1,5 @@
 export const HOME = '14 Orchard Lane';
-export const LIBRARY = 'Alderbrook Library';
+const LIBRARY = 'Alderbrook Library';
 export const EIGHT_STOPS = [
   'Meadow Market',
   'Riverside Park',
