@@ -63,7 +63,7 @@ export const HIGHWAY_ROUTE = createRoute({
   features: [
     { type: 'highway', name: 'Route 9', offsetM: 2500, lengthM: 6500, speedLimitKph: 105 },
     { type: 'merge', name: 'Route 9', offsetM: 2800 },
-    { type: 'highwayExit', name: 'Exit 3', offsetM: 4000 },
+    { type: 'highwayExit', name: '3: Ferry Road', offsetM: 4000 },
     { type: 'bridge', name: 'Alder Viaduct', offsetM: 4500, lengthM: 800, laneCount: 3 },
     { type: 'toll', offsetM: 7000 },
   ],

@@ -49,6 +49,12 @@ describe('rows', () => {
     ).toHaveTextContent(/3.1 mi · about 5 min/);
   });
 
+  it('names a numbered exit as one', async () => {
+    await renderPreview({ fields: HIGHWAY_ROUTE });
+
+    expect(screen.getByText('Exit 3: Ferry Road')).toBeOnTheScreen();
+  });
+
   it('moves the map to the chosen row', async () => {
     await renderPreview();
 

@@ -1,3 +1,4 @@
+import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import { View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Icon } from '../../../components/Icon';
@@ -31,6 +32,14 @@ export function IconMarker({ type }) {
   );
 }
 
+export function DirectionMarker({ heading }) {
+  return (
+    <View style={[useStyles().direction, { transform: [{ rotate: `${heading}deg` }] }]}>
+      <Icon icon={ArrowUp} size={12} color="onAccent" />
+    </View>
+  );
+}
+
 export function FeatureDot({ type }) {
   return <View style={[useStyles().dot, { backgroundColor: featureColors[type] }]} />;
 }
@@ -38,6 +47,12 @@ export function FeatureDot({ type }) {
 const useStyles = createStylesHook(({ colors, colorScheme, radii }) => {
   const { route, routeCasing } = mapColors[colorScheme];
   const circle = { borderRadius: radii.pill, borderWidth: 2, borderColor: routeCasing };
+  const disc = {
+    ...circle,
+    alignItems: 'center',
+    justifyContent: 'center',
+    backgroundColor: colors.accent,
+  };
   return {
     origin: {
       ...circle,
@@ -47,14 +62,8 @@ const useStyles = createStylesHook(({ colors, colorScheme, radii }) => {
       borderColor: route,
       backgroundColor: routeCasing,
     },
-    badge: {
-      ...circle,
-      width: 28,
-      height: 28,
-      alignItems: 'center',
-      justifyContent: 'center',
-      backgroundColor: colors.accent,
-    },
+    badge: { ...disc, width: 28, height: 28 },
+    direction: { ...disc, width: 20, height: 20 },
     dot: { ...circle, width: 13, height: 13 },
   };
 });

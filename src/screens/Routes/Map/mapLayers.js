@@ -1,12 +1,13 @@
 import { listDrawnFeatures } from '../../../domain/routeFeatures';
 import { decodePolyline } from '../../../domain/routeGeometry';
 import { featureColors } from '../../../theme/mapColors';
-import { FeatureDot, IconMarker, OriginMarker, StopMarker } from './MapMarkers';
+import { DirectionMarker, FeatureDot, IconMarker, OriginMarker, StopMarker } from './MapMarkers';
 
 const ROUTE_WIDTH = 6;
 const CASING_WIDTH = 10;
 const HIGHLIGHT_WIDTH = 22;
 const MIN_HIGHLIGHT_LENGTH_M = 60;
+const DIRECTION_MARKER_FRACTION = 0.1;
 const FOCUS_MARGIN_M = 150;
 const TYPES_WITH_OWN_MARKER = ['origin', 'stop', 'destination', 'note'];
 
@@ -48,6 +49,16 @@ export function buildIconMarker(id, type, coordinate) {
   return { id, coordinate, element: <IconMarker type={type} /> };
 }
 
+/** A loop's line alone does not show which way round it goes. */
+function buildDirectionMarker({ distanceM }, path) {
+  const offsetM = distanceM * DIRECTION_MARKER_FRACTION;
+  return {
+    id: 'direction',
+    coordinate: path.getCoordinate(offsetM),
+    element: <DirectionMarker heading={path.getHeading(offsetM)} />,
+  };
+}
+
 export function buildRouteMarkers(route, path) {
   const dots = listDrawnFeatures(route)
     .filter(({ lengthM }) => lengthM < route.distanceM * MIN_LINE_FRACTION)
@@ -63,7 +74,12 @@ export function buildRouteMarkers(route, path) {
   }));
   const origin = { id: 'origin', coordinate: path.coordinates[0], element: <OriginMarker /> };
   const destination = buildIconMarker('destination', 'destination', path.coordinates.at(-1));
-  return [...dots, ...stops, origin, ...(route.isLoop ? [] : [destination])];
+  return [
+    ...dots,
+    ...stops,
+    origin,
+    route.isLoop ? buildDirectionMarker(route, path) : destination,
+  ];
 }
 
 export function buildFocusLayers(row, path, palette) {
