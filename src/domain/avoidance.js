@@ -5,9 +5,6 @@ import { AVOIDABLE_FEATURES, isStructure } from './routeFeatures';
 /** @type {Avoidance} */
 export const NO_AVOIDANCE = { avoidedFeatures: [] };
 
-/** The minAvoidedLengthM of "Short ones are fine": about ten seconds at town speed. */
-export const SHORT_STRUCTURE_LENGTH_M = 150;
-
 /** Toggles one type. minAvoidedLengthM is dropped along with the last type that it applies to. */
 export function toggleAvoidedFeature(avoidance, toggledType) {
   const avoidedFeatures = AVOIDABLE_FEATURES.filter(

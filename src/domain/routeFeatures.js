@@ -23,6 +23,9 @@ const SITUATION_BY_FEATURE = {
   trafficSignals: 'busyIntersections',
 };
 
+/** About ten seconds at town speed. "Short ones are fine" sends it as minAvoidedLengthM. */
+export const SHORT_STRUCTURE_LENGTH_M = 150;
+
 // The server plans quiet streets for this situation.
 const DEFAULT_PRACTICE_SITUATION = 'afterIncident';
 
@@ -32,15 +35,23 @@ const MIN_ENCLOSED_STRUCTURE_DURATION_S = 45;
 // The two carriageways of one structure differ a little in length and position.
 const CARRIAGEWAY_TOLERANCE_M = 40;
 
+function isShortStructure({ type, lengthM }) {
+  return isStructure(type) && lengthM < SHORT_STRUCTURE_LENGTH_M;
+}
+
 /**
- * Returns the road features in drawing order: longest first, so that a bridge shows above the
- * highway that it carries. A toll is reduced to its start, or it would hide that highway.
+ * Returns the road features in drawing order: longest first, so that a bridge shows above its
+ * highway, and short structures last, so that nearby junctions do not hide them. A toll is
+ * reduced to its start, or it would cover the road that it applies to.
  */
 export function listDrawnFeatures({ features }) {
   return features
     .filter(({ type }) => ROAD_FEATURES.includes(type))
     .map(feature => (feature.type === 'toll' ? { ...feature, lengthM: 0, durationS: 0 } : feature))
-    .sort((left, right) => right.lengthM - left.lengthM);
+    .sort(
+      (left, right) =>
+        isShortStructure(left) - isShortStructure(right) || right.lengthM - left.lengthM,
+    );
 }
 
 /** Bridges and tunnels: the types to which minAvoidedLengthM applies. */

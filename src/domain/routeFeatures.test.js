@@ -85,6 +85,12 @@ it('draws bridges and tolls above their highway', () => {
   ]);
 });
 
+it('draws a short bridge above a junction beside it', () => {
+  const neighbors = [createFeature('bridge', 100, 40), createFeature('roundabout', 200, 20)];
+
+  expect(listTypes(listDrawnFeatures({ features: neighbors }))).toEqual(['roundabout', 'bridge']);
+});
+
 describe('findLongestStretchWithoutExit', () => {
   it('finds the longest gap between exits', () => {
     expect(findLongestStretchWithoutExit(features)).toMatchObject({

@@ -5,8 +5,12 @@ import { GroupLabel } from '../../components/GroupLabel';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { SwitchRow } from '../../components/SwitchRow';
 import { WrapRow } from '../../components/WrapRow';
-import { SHORT_STRUCTURE_LENGTH_M, toggleAvoidedFeature } from '../../domain/avoidance';
-import { AVOIDABLE_FEATURES, isStructure } from '../../domain/routeFeatures';
+import { toggleAvoidedFeature } from '../../domain/avoidance';
+import {
+  AVOIDABLE_FEATURES,
+  SHORT_STRUCTURE_LENGTH_M,
+  isStructure,
+} from '../../domain/routeFeatures';
 import { convertSpeed, listTopSpeedsKph } from '../../domain/units';
 import { useUnitFormats } from '../../hooks/useUnitFormats';
 import { createStylesHook } from '../../theme';
