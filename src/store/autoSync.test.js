@@ -108,6 +108,16 @@ it('waits as long as a refusal asks', async () => {
   expect(getRequestCount()).toBe(1);
 });
 
+it('keeps waiting after a refusal when another edit is made', async () => {
+  server.setFault({ mode: 'refusal' });
+  await editOnPhone();
+
+  await phone.editRecord(SAMPLE_STEP, { level: 5 });
+  await jest.advanceTimersByTimeAsync(29_000);
+
+  expect(getRequestCount()).toBe(1);
+});
+
 it('makes no request after it is stopped', async () => {
   stopAutoSync();
 

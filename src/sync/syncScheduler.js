@@ -9,6 +9,7 @@ import { getBackoffDelayMs } from './backoff';
 export function createSyncScheduler(runSync) {
   let timeoutId;
   let failureCount = 0;
+  let retryAtMs = 0;
   let isRunning = false;
   let isRerunRequested = false;
   let isStopped = false;
@@ -17,14 +18,14 @@ export function createSyncScheduler(runSync) {
     isRunning = true;
     isRerunRequested = false;
     const { isComplete, error } = await runSync();
-    const minDelayMs = (error?.retryAfterS ?? 0) * 1000;
+    retryAtMs = error?.retryAfterS ? Date.now() + error.retryAfterS * 1000 : 0;
     isRunning = false;
     failureCount = isComplete ? 0 : failureCount + 1;
 
     if (isRerunRequested) {
-      requestSync(minDelayMs);
+      requestSync();
     } else if (!isComplete) {
-      requestSync(Math.max(minDelayMs, getBackoffDelayMs(failureCount)));
+      requestSync(getBackoffDelayMs(failureCount));
     }
   }
 
@@ -33,7 +34,7 @@ export function createSyncScheduler(runSync) {
     if (isRunning) {
       isRerunRequested = true;
     } else if (!isStopped) {
-      timeoutId = setTimeout(startRun, delayMs);
+      timeoutId = setTimeout(startRun, Math.max(delayMs, retryAtMs - Date.now()));
     }
   }
 
