@@ -50,6 +50,17 @@ export async function readAllRecords(database) {
   return indexRecordRows(await database.query('SELECT * FROM records ORDER BY type, id'));
 }
 
+export async function readMapNotes(database) {
+  const rows = await database.query(
+    "SELECT * FROM records WHERE stream = 'routes' AND type = 'mapNote' AND is_deleted = 0",
+  );
+  return rows.map(parseRecordRow);
+}
+
+export function buildTombstoneRemoval() {
+  return ['DELETE FROM records WHERE is_deleted = 1'];
+}
+
 export function buildStreamRemoval(stream) {
   return ['DELETE FROM records WHERE stream = ?', [stream]];
 }

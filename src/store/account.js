@@ -1,5 +1,6 @@
 import { v4 as createUuid } from 'uuid';
 
+import { buildTombstoneRemoval } from '../data/recordRepository';
 import { buildStreamRequeue, countUnsyncedRecords } from '../data/syncQueueRepository';
 import { createAuthHeaders } from '../sync/authSession';
 import {
@@ -10,6 +11,7 @@ import {
 } from '../sync/secrets';
 import { selectAccountState, selectAuthSessionId } from './accountSelectors';
 import { updateProfile } from './records';
+import { selectDeviceState } from './selectors';
 import { runAuthorized } from './sync';
 
 /** @typedef {{accountId: string, email: string, token: string}} SignIn A verified sign-in. */
@@ -28,10 +30,14 @@ const UNLINKED_STATE = {
  */
 export function hasProgressWithoutBackup(signIn) {
   return async (dispatch, getState, { storage }) => {
+    const { email, wasTokenRefused } = selectAccountState(getState());
+    const { reflectionDrafts = {} } = selectDeviceState(getState());
     // An address gets a new account id only after its previous account was deleted.
-    const wasLastAccountDeleted = selectAccountState(getState()).email === signIn.email;
-    const counts = await countUnsyncedRecords(storage.database, ['progress']);
-    return wasLastAccountDeleted || counts.pendingCount + counts.rejectedCount > 0;
+    const mayBeDeleted = wasTokenRefused || email === signIn.email;
+    const { pendingCount, rejectedCount } = await countUnsyncedRecords(storage.database, [
+      'progress',
+    ]);
+    return mayBeDeleted || pendingCount + rejectedCount + Object.keys(reflectionDrafts).length > 0;
   };
 }
 
@@ -39,11 +45,17 @@ export function hasProgressWithoutBackup(signIn) {
 export function linkAccount({ accountId, email, token }, { shouldRemoveProgress = false } = {}) {
   return async (dispatch, getState, { services, storage }) => {
     const authSessionId = createUuid();
+    const replacedCredentials = await readCredentials(services.keychain);
     await writeCredentials(services.keychain, { authSessionId, token });
     await storage.runTransaction(() => {
       const previous = selectAccountState(getState());
+      const isAccountChange = (previous.lastAccountId ?? accountId) !== accountId;
       return {
-        statements: [buildStreamRequeue('progress')],
+        // A deletion made under one account must not delete another account's copy.
+        statements: [
+          ...(isAccountChange ? [buildTombstoneRemoval()] : []),
+          buildStreamRequeue('progress'),
+        ],
         removedStreams: shouldRemoveProgress ? ['progress'] : [],
         deviceState: shouldRemoveProgress ? { reflectionDrafts: undefined } : {},
         accountState: {
@@ -56,9 +68,13 @@ export function linkAccount({ accountId, email, token }, { shouldRemoveProgress 
           authSessionId,
           progressCursor: undefined,
           lastSyncAt: undefined,
+          wasTokenRefused: undefined,
         },
       };
     });
+    if (replacedCredentials) {
+      await dispatch(revokeToken(replacedCredentials.token));
+    }
   };
 }
 

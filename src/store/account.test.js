@@ -4,6 +4,7 @@ import {
   createHeadlessDevice,
   createSyncedDevice,
   EMAIL,
+  interceptNextResponse,
   syncInOrder,
 } from '../../dev/testing/headlessDevice';
 import { PROFILE_ID } from '../data/recordTypes';
@@ -15,7 +16,7 @@ import {
   unlinkAccount,
 } from './account';
 import { selectAccountState } from './accountSelectors';
-import { updateProfile } from './records';
+import { deleteRecord, updateDeviceState, updateProfile } from './records';
 import { selectContacts, selectProfile, selectRoutes, selectSteps } from './selectors';
 
 const OTHER_EMAIL = 'alex@example.com';
@@ -42,6 +43,19 @@ describe('a first sign-in', () => {
       situations: ['bridges', 'rain'],
       goals: ['A', 'B', 'C'],
     });
+  });
+
+  it('joins a profile that reaches the account after the first pull', async () => {
+    const device = await createHeadlessDevice(server, [createProfile({ goals: ['C'] })]);
+    await device.signIn(OTHER_EMAIL);
+    interceptNextResponse(device, 'GET', () => device.services.network.setOnline(false));
+    await device.runSync();
+    await createSyncedDevice(server, [createProfile({ goals: ['D'] })], OTHER_EMAIL);
+
+    device.services.network.setOnline(true);
+    await device.runSync();
+
+    expect(device.select(selectProfile).goals).toEqual(['D', 'C']);
   });
 
   it('keeps the cloud goals and lists candidates when the goals exceed three', async () => {
@@ -108,6 +122,30 @@ describe('a different account', () => {
     expect(phone.select(selectSteps)).toHaveLength(1);
   });
 
+  it("does not delete the first account's copy of a record", async () => {
+    await phone.signIn(OTHER_EMAIL);
+    await phone.dispatch(deleteRecord('step', SAMPLE_STEP.id));
+
+    await phone.signIn(EMAIL);
+    await phone.runSync();
+
+    expect(phone.select(selectSteps)).toHaveLength(1);
+  });
+
+  it('reports a reflection draft as not backed up', async () => {
+    await phone.dispatch(updateDeviceState({ reflectionDrafts: { a: { note: 'Calm' } } }));
+
+    expect(await checkForOnlyCopy()).toBe(true);
+  });
+
+  it('reports progress as not backed up after a 401', async () => {
+    const tablet = await createSyncedDevice(server);
+    await tablet.dispatch(deleteCloudAccount());
+    await phone.runSync();
+
+    expect(await checkForOnlyCopy()).toBe(true);
+  });
+
   it('reports synced progress as backed up', async () => {
     expect(await checkForOnlyCopy()).toBe(false);
   });
@@ -154,6 +192,14 @@ it('revokes the token of an offline unlink once the server is reachable', async 
   await phone.dispatch(discardUnusedToken());
 
   expect(await tablet.dispatch(fetchAccount())).toMatchObject({ otherSessionCount: 0 });
+});
+
+it('revokes the token that a new sign-in replaces', async () => {
+  await phone.dispatch(unlinkAccount());
+
+  await phone.signIn();
+
+  expect(await phone.dispatch(fetchAccount())).toMatchObject({ otherSessionCount: 0 });
 });
 
 it('deletes a token that survived a reinstall', async () => {

@@ -45,7 +45,7 @@ export async function runWithAuthSession(context, operation) {
   } catch (error) {
     if (error.code === 'unauthorized') {
       await context.storage.runTransaction(() =>
-        isCurrent() ? { accountState: { authSessionId: undefined } } : {},
+        isCurrent() ? { accountState: { authSessionId: undefined, wasTokenRefused: true } } : {},
       );
     }
     throw error;

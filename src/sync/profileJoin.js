@@ -1,10 +1,16 @@
 import { MAX_GOAL_COUNT } from '../domain/goals';
 import { applyEdit } from './localEdits';
-import { mergeRecords } from './merge';
+import { hasSameVersions, mergeRecords } from './merge';
 
 function joinLists(first = [], second = []) {
   const existingItems = new Set(first.map(item => item.toLowerCase()));
   return [...first, ...second.filter(item => !existingItems.has(item.toLowerCase()))];
+}
+
+/** Copies of one profile share its createdAt, which is absent until onboarding ends. */
+export function areSeparateProfiles(left, right) {
+  const hasSameOrigin = left.data.createdAt && left.data.createdAt === right.data.createdAt;
+  return !hasSameOrigin && !hasSameVersions(left, right);
 }
 
 /**

@@ -1,7 +1,7 @@
 import { readRecords } from '../data/recordRepository';
 import { toSyncRecord } from '../data/recordTypes';
 import { markPending } from './localEdits';
-import { joinProfiles } from './profileJoin';
+import { areSeparateProfiles, joinProfiles } from './profileJoin';
 import { prepareRemoteChanges } from './remoteChanges';
 
 /**
@@ -11,18 +11,17 @@ import { prepareRemoteChanges } from './remoteChanges';
 export function createProgressStream({ api, headers, storage, getAccountState, assertCurrent }) {
   async function preparePage(page) {
     const changes = await prepareRemoteChanges(storage.database, 'progress', page.records);
-    if (!getAccountState().isProfileJoinPending) {
+    const remoteProfile = page.records.find(record => record.type === 'profile');
+    if (!remoteProfile || !getAccountState().isProfileJoinPending) {
       return changes;
     }
 
-    const remoteProfiles = page.records.filter(record => record.type === 'profile');
-    const [localProfile] = (await readRecords(storage.database, remoteProfiles)).values();
-    if (!localProfile) {
-      const isProfileJoinPending = page.hasMore && remoteProfiles.length === 0;
-      return { ...changes, accountState: { isProfileJoinPending } };
+    const [localProfile] = (await readRecords(storage.database, [remoteProfile])).values();
+    if (!localProfile || !areSeparateProfiles(localProfile, remoteProfile)) {
+      return { ...changes, accountState: { isProfileJoinPending: false } };
     }
 
-    const { profile, goalCandidates } = joinProfiles(remoteProfiles[0], localProfile, {
+    const { profile, goalCandidates } = joinProfiles(remoteProfile, localProfile, {
       goalCandidates: getAccountState().goalCandidates,
       nowMs: Date.now(),
     });
