@@ -14,7 +14,7 @@ import { generateRouteKey, getRouteKeyId } from '../sync/routeKey';
 import { createVersion } from '../sync/versions';
 import { deleteCloudAccount, unlinkAccount } from './account';
 import { selectIsRouteSyncOn, selectSyncState } from './accountSelectors';
-import { deleteRecord } from './records';
+import { deleteRecord, saveRecord } from './records';
 import {
   deleteCloudRoutes,
   disableRouteSync,
@@ -77,6 +77,17 @@ describe('with route sync on', () => {
     await syncInOrder(phone, tablet);
 
     expect(tablet.select(selectRoutes)).toEqual([]);
+  });
+
+  it('deletes a note whose route another phone deleted', async () => {
+    await phone.dispatch(deleteRecord('route', SAMPLE_ROUTE.id));
+    const [note] = tablet.select(selectMapNotes);
+    await tablet.dispatch(saveRecord('mapNote', 'new', note));
+
+    await syncInOrder(phone, tablet, tablet, phone);
+
+    expect(tablet.select(selectMapNotes)).toEqual([]);
+    expect(server.listRecords(EMAIL, 'routes')).toEqual([]);
   });
 
   it('rejects a wrong recovery key', async () => {

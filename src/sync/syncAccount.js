@@ -1,3 +1,4 @@
+import { prepareOrphanNoteDeletion } from './orphanNotes';
 import { createProgressStream } from './progressStream';
 import { getRouteKeyId } from './routeKey';
 import { createRouteStream } from './routeStream';
@@ -13,7 +14,7 @@ function stopRouteSync({ storage, getAccountState }, routeKeyId) {
 }
 
 async function syncRoutes(session) {
-  const { accountId, routeKeyId } = session.getAccountState();
+  const { accountId, routeKeyId, routesCursor } = session.getAccountState();
   const key = await readRouteKey(session.keychain, accountId);
   if (!key || getRouteKeyId(key) !== routeKeyId) {
     await stopRouteSync(session, routeKeyId);
@@ -22,6 +23,11 @@ async function syncRoutes(session) {
 
   try {
     await syncStream(session, createRouteStream(session, key));
+    if (session.getAccountState().routesCursor !== routesCursor) {
+      await session.storage.runTransaction(() =>
+        prepareOrphanNoteDeletion(session.storage.database),
+      );
+    }
   } catch (error) {
     if (error.code !== 'route_key_mismatch') {
       throw error;
