@@ -2,31 +2,22 @@ import { useNavigation } from '@react-navigation/native';
 import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useDispatch, useSelector } from 'react-redux';
+import { useSelector } from 'react-redux';
 
 import { ConfirmSheet } from '../../components/Sheet/ConfirmSheet';
 import { SwitchRow } from '../../components/SwitchRow';
-import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { selectAccountState, selectIsRouteSyncOn } from '../../store/accountSelectors';
-import { enableRouteSync } from '../../store/routeSync';
 import { RouteSyncOffSheet } from './RouteSyncOffSheet';
 import { RowHint } from './RowHint';
-
-const SCREEN_BY_RESULT = { needsNewKey: 'RecoveryKey', needsRecoveryKey: 'RecoveryKeyEntry' };
+import { useRouteSyncEnabling } from './useRouteSyncEnabling';
 
 export function RouteSyncRow() {
   const { t } = useTranslation('account');
-  const dispatch = useDispatch();
   const navigation = useNavigation();
   const isOn = useSelector(selectIsRouteSyncOn);
   const { authSessionId, wasRouteSyncStopped } = useSelector(selectAccountState);
   const [openSheet, setOpenSheet] = useState(null);
-  const enabling = useAsyncAction(async () => {
-    const result = await dispatch(enableRouteSync());
-    if (result !== 'enabled' && navigation.isFocused()) {
-      navigation.navigate(SCREEN_BY_RESULT[result]);
-    }
-  });
+  const enabling = useRouteSyncEnabling();
 
   const offText = wasRouteSyncStopped ? t('routeSync.stopped') : t('routeSync.off');
   const stateText = isOn ? t('routeSync.on') : offText;

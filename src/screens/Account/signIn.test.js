@@ -3,6 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { createFakeServices } from '../../../dev/fakes';
 import { createFakeServer } from '../../../dev/fakeServer/createFakeServer';
 import { createSampleHistory } from '../../../dev/sampleData/createSampleHistory';
+import { SAMPLE_ROUTE } from '../../../dev/sampleData/sampleRecords';
 import {
   enterCode,
   openLinkScreen,
@@ -14,7 +15,9 @@ import { createSyncedDevice, EMAIL } from '../../../dev/testing/headlessDevice';
 import { renderApp, renderOnboardedApp } from '../../../dev/testing/renderApp';
 import { advanceTime, pressButton, pressControl } from '../../../dev/testing/userActions';
 import { updateProfile } from '../../store/records';
+import { registerRouteKey } from '../../store/routeSync';
 import { selectProfile } from '../../store/selectors';
+import { generateRouteKey } from '../../sync/routeKey';
 
 let server;
 let services;
@@ -145,4 +148,18 @@ describe('restoring from the welcome screen', () => {
       expect(await screen.findByText(/This phone is up to date/)).toBeOnTheScreen();
     });
   });
+});
+
+it('restores routes with a key that the keychain kept through a reinstall', async () => {
+  const oldInstall = await createSyncedDevice(server, [SAMPLE_ROUTE]);
+  await oldInstall.dispatch(registerRouteKey(generateRouteKey()));
+  await oldInstall.runSync();
+  await renderApp({ services: { ...services, keychain: oldInstall.services.keychain } });
+  await openRestoreScreen();
+  await signIn(server);
+
+  await pressButton(/Unlock saved routes/);
+  await advanceTime(1000);
+
+  expect(screen.getByText('saved route')).toBeOnTheScreen();
 });
