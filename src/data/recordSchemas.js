@@ -15,6 +15,8 @@ import {
 } from 'superstruct';
 
 import { MAX_GOAL_COUNT } from '../domain/goals';
+import { MAX_LEVEL, MIN_LEVEL } from '../domain/ladder';
+import { MAX_STOP_COUNT } from '../domain/routePlan';
 import { SITUATIONS } from '../domain/situations';
 import { countCodePoints, MAX_TEXT_LENGTHS } from '../domain/text';
 
@@ -30,7 +32,7 @@ const DATE_TIME = refine(
 );
 const TIME_OF_DAY = pattern(string(), /^([01]\d|2[0-3]):[0-5]\d$/);
 const SITUATION = enums(SITUATIONS);
-const LEVEL = size(integer(), 1, 10);
+const LEVEL = size(integer(), MIN_LEVEL, MAX_LEVEL);
 const COMFORT = size(integer(), 1, 5);
 const COORDINATE_FIELDS = { lat: size(number(), -90, 90), lng: size(number(), -180, 180) };
 const PLACE = type({ ...COORDINATE_FIELDS, label: string() });
@@ -97,7 +99,7 @@ export const DATA_SCHEMA_BY_TYPE = {
     name: defineText(1, MAX_TEXT_LENGTHS.routeName),
     origin: PLACE,
     destination: PLACE,
-    stops: size(array(PLACE), 0, 8),
+    stops: size(array(PLACE), 0, MAX_STOP_COUNT),
     flags: array(string()),
     polyline: refine(string(), 'line', value => polyline.decode(value).length >= 2),
     durationS: number(),

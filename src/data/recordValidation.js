@@ -3,7 +3,7 @@ import { boolean, pattern, record as dictionary, string, type, validate } from '
 import { DATA_SCHEMA_BY_TYPE, UUID } from './recordSchemas';
 import { PROFILE_ID, RECORD_TYPES } from './recordTypes';
 
-const IDENTIFIER = pattern(string(), /^[a-z][A-Za-z0-9]*$/);
+const IDENTIFIER = pattern(string(), /^[a-z][A-Za-z0-9]{0,63}$/);
 // A counter that starts with 9 could outgrow its 15 digits on a later edit.
 const VERSION = pattern(string(), /^[0-8]\d{14}-[0-9a-f]{8}$/);
 

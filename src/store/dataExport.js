@@ -12,6 +12,7 @@ import {
 } from '../sync/export/exportFile';
 import { prepareRestore } from '../sync/export/restore';
 import { decryptRecord } from '../sync/routeCipher';
+import { getRouteKeyId } from '../sync/routeKey';
 import { readRouteKey } from '../sync/secrets';
 import { selectAccountState, selectIsRouteSyncOn } from './accountSelectors';
 import { selectDriveSessions, selectProfile, selectSteps } from './selectors';
@@ -62,7 +63,7 @@ function restoreRecords(records) {
       changes = prepareRestore(storedRecords, records, { goalCandidates, nowMs: Date.now() });
       return changes;
     });
-    return changes.records.length;
+    return changes.records.filter(record => !record.deleted).length;
   };
 }
 
@@ -70,14 +71,15 @@ function decryptRecords(key, encryptedRecords) {
   const plainRecords = encryptedRecords.map(record => key && decryptRecord(key, record));
   return {
     records: plainRecords.filter(Boolean),
-    lockedRecords: encryptedRecords.filter((_, index) => !plainRecords[index]),
+    undecryptedRecords: encryptedRecords.filter((_, index) => !plainRecords[index]),
   };
 }
 
 /**
  * @typedef {object} RestoreResult
  * @property {number} changedCount
- * @property {object[]} lockedRecords The records of a cloud export that need the recovery key.
+ * @property {string} [routeKeyId] The id of the key that a cloud export was encrypted with.
+ * @property {object[]} undecryptedRecords The records of a cloud export that need the recovery key.
  */
 
 /** @returns A thunk that resolves a RestoreResult, or null when the user cancels the picker. */
@@ -94,19 +96,24 @@ export function restoreFromFile() {
 
     const content = parseExport(text);
     const key = content.accountId && (await readRouteKey(keychain, content.accountId));
-    const { records, lockedRecords } = decryptRecords(key, content.encryptedRecords);
+    const { records, undecryptedRecords } = decryptRecords(key, content.encryptedRecords);
     const changedCount = await dispatch(restoreRecords([...content.records, ...records]));
-    return { changedCount, lockedRecords };
+    return { changedCount, undecryptedRecords, routeKeyId: content.routeKeyId };
   };
 }
 
-/** @returns A thunk that resolves a RestoreResult, or rejects when key decrypts no record. */
-export function restoreLockedRecords(key, encryptedRecords) {
+/**
+ * @param {RestoreResult} result
+ * @returns A thunk that resolves the updated RestoreResult, or rejects when key decrypts no record.
+ */
+export function restoreEncryptedRecords(key, result) {
   return async dispatch => {
-    const { records, lockedRecords } = decryptRecords(key, encryptedRecords);
+    const { records, undecryptedRecords } = decryptRecords(key, result.undecryptedRecords);
     if (records.length === 0) {
-      throw new ExportFileError('wrong_key');
+      const isCorrectKey = getRouteKeyId(key) === result.routeKeyId;
+      throw new ExportFileError(isCorrectKey ? 'invalid_ciphertext' : 'wrong_key');
     }
-    return { changedCount: await dispatch(restoreRecords(records)), lockedRecords };
+    const changedCount = result.changedCount + (await dispatch(restoreRecords(records)));
+    return { ...result, changedCount, undecryptedRecords };
   };
 }

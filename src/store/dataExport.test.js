@@ -10,7 +10,7 @@ import { generateRouteKey } from '../sync/routeKey';
 import { selectAccountState } from './accountSelectors';
 import {
   restoreFromFile,
-  restoreLockedRecords,
+  restoreEncryptedRecords,
   shareCloudExport,
   shareLocalExport,
 } from './dataExport';
@@ -88,6 +88,13 @@ it.each([
   ['newer_format', text => text.replace('"formatVersion": 1', '"formatVersion": 2')],
   ['invalid_record', text => text.replace('"order": 0', '"order": "first"')],
   ['invalid_record', text => text.replace('"records": [', '"records": [null,')],
+  [
+    'record_too_large',
+    text =>
+      text
+        .replace('"order": 0', `"order": 0, "extra": "${'a'.repeat(20_000)}"`)
+        .replace(/"order": (".*")/, '$&, "extra": $1'),
+  ],
   ['wrong_encoding', text => Buffer.from(text, 'utf16le').toString()],
   ['wrong_encoding', text => text.replace('é', '\ufffd')],
 ])('reports %s and changes nothing (%#)', async (code, damageText) => {
@@ -153,6 +160,16 @@ describe('a record deleted since the export', () => {
     expect(await restoreText(phone, text)).toMatchObject({ changedCount: 0 });
   });
 
+  it.each(['older', 'newer'])('is not duplicated by two files, the %s first', async first => {
+    const texts = [text, await exportText()];
+
+    for (const content of first === 'older' ? texts : texts.reverse()) {
+      await restoreText(newPhone, content);
+    }
+
+    expect(newPhone.select(selectEntities)).toEqual(phone.select(selectEntities));
+  });
+
   it('comes back after a second deletion', async () => {
     await deleteAll(['step']);
 
@@ -196,10 +213,21 @@ describe('a cloud export', () => {
     expect(phone.select(selectRoutes)).toHaveLength(1);
   });
 
-  it('restores routes with an entered recovery key', async () => {
-    const { lockedRecords } = await restoreText(newPhone, text);
+  it('tells a damaged ciphertext from a wrong key', async () => {
+    const result = await restoreText(
+      newPhone,
+      text.replaceAll('"ciphertext": "A', '"ciphertext": "B'),
+    );
+    const restoreWithKey = value => newPhone.dispatch(restoreEncryptedRecords(value, result));
 
-    await newPhone.dispatch(restoreLockedRecords(key, lockedRecords));
+    await expect(restoreWithKey(key)).rejects.toMatchObject({ code: 'invalid_ciphertext' });
+    await expect(restoreWithKey(generateRouteKey())).rejects.toMatchObject({ code: 'wrong_key' });
+  });
+
+  it('restores routes with an entered recovery key', async () => {
+    const result = await restoreText(newPhone, text);
+
+    await newPhone.dispatch(restoreEncryptedRecords(key, result));
 
     expect(newPhone.select(selectRoutes)).toEqual(phone.select(selectRoutes));
   });

@@ -8,36 +8,36 @@ import { LandscapeCard } from '../../components/LandscapeCard';
 import { Screen } from '../../components/Screen/Screen';
 import { ScreenHeader } from '../../components/Screen/ScreenHeader';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
-import { restoreLockedRecords } from '../../store/dataExport';
+import { restoreEncryptedRecords } from '../../store/dataExport';
 import { ContinueButton } from './ContinueButton';
 import { DataTotals } from './DataTotals';
 import { RecoveryKeyForm } from './RecoveryKeyForm';
 
 /** @param {{result: import('../../store/dataExport').RestoreResult}} props */
-export function RestoreFileResult({ result: { changedCount, lockedRecords }, onChange }) {
+export function RestoreFileResult({ result, onChange }) {
+  const { changedCount, undecryptedRecords } = result;
   const { t } = useTranslation('account');
   const dispatch = useDispatch();
   const message = t('restoreFile.result', { count: changedCount });
   useAnnouncement(message);
 
-  const hasLockedRecords = lockedRecords.length > 0;
+  const hasUndecryptedRecords = undecryptedRecords.length > 0;
 
-  async function handleUnlock(key) {
-    const result = await dispatch(restoreLockedRecords(key, lockedRecords));
-    onChange({ ...result, changedCount: changedCount + result.changedCount });
+  async function handleSubmitKey(key) {
+    onChange(await dispatch(restoreEncryptedRecords(key, result)));
   }
 
   return (
-    <Screen footer={<ContinueButton variant={hasLockedRecords ? 'secondary' : 'primary'} />}>
+    <Screen footer={<ContinueButton variant={hasUndecryptedRecords ? 'secondary' : 'primary'} />}>
       <ScreenHeader
         leading={null}
         title={<AccentedText i18nKey="account:restoreFile.doneTitle" />}
         subtitle={message}
       />
-      {hasLockedRecords ? (
+      {hasUndecryptedRecords ? (
         <>
           <Banner icon={LockKeyhole} message={t('restoreFile.locked')} />
-          <RecoveryKeyForm onSubmit={handleUnlock} />
+          <RecoveryKeyForm onSubmit={handleSubmitKey} />
         </>
       ) : (
         <LandscapeCard>

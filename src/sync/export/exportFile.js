@@ -1,3 +1,6 @@
+import { utf8 } from '@scure/base';
+
+import { STREAM_BY_TYPE } from '../../data/recordTypes';
 import { findInvalidField } from '../../data/recordValidation';
 
 const FORMAT = 'layby-export';
@@ -5,11 +8,15 @@ const FORMAT_VERSION = 1;
 const DERIVED_STEP_FIELDS = ['status', 'attempts', 'completedAt'];
 const ZONED_TIME = /^\d{4}-\d\d-\d\d[T ][\d:.]+(Z|[+-]\d\d:\d\d)$/;
 const MAX_EXPORT_SIZE_MB = 64;
+// The server's limits, on which readEntities relies to keep a result row readable on Android.
+const MAX_PROGRESS_RECORD_BYTES = 16 * 1024;
+const MAX_RECORD_BYTES = 1024 * 1024;
 
 export class ExportFileError extends Error {
   /**
    * @param {'too_large' | 'unreadable' | 'wrong_encoding' | 'not_json' | 'wrong_format'
-   *   | 'newer_format' | 'invalid_record' | 'wrong_key'} code
+   *   | 'newer_format' | 'invalid_record' | 'record_too_large' | 'wrong_key'
+   *   | 'invalid_ciphertext'} code
    */
   constructor(code, details = {}) {
     super(`Cannot restore the file: ${code} ${JSON.stringify(details)}`);
@@ -68,6 +75,12 @@ export function assertExportSize(sizeBytes) {
   }
 }
 
+function isOversized({ type, data, versions }) {
+  const maxBytes =
+    STREAM_BY_TYPE[type] === 'progress' ? MAX_PROGRESS_RECORD_BYTES : MAX_RECORD_BYTES;
+  return utf8.decode(JSON.stringify([data, versions])).length > maxBytes;
+}
+
 function parseJson(text) {
   try {
     // trim also removes a byte-order mark.
@@ -101,9 +114,13 @@ export function parseExport(text) {
     if (field) {
       throw new ExportFileError('invalid_record', { recordNumber: index + 1, field });
     }
+    if (isOversized(record)) {
+      throw new ExportFileError('record_too_large', { recordNumber: index + 1 });
+    }
   });
   return {
     accountId: account?.accountId,
+    routeKeyId: account?.routeKeyId,
     records: plainRecords.filter(record => !record.deleted),
     encryptedRecords,
   };

@@ -2,8 +2,8 @@ import { v5 as deriveUuid } from 'uuid';
 
 import { getRecordKey, STREAM_BY_TYPE } from '../../data/recordTypes';
 import { applyEdit } from '../localEdits';
-import { hasSameVersions, mergeRecords } from '../merge';
-import { joinProfiles } from '../profileJoin';
+import { createTombstone, hasSameVersions, mergeRecords } from '../merge';
+import { areSeparateProfiles, joinProfiles } from '../profileJoin';
 
 const RESTORED_ID_NAMESPACE = '8f6d1c52-7a0e-4b3d-9c41-5e2b7d90a6f3';
 
@@ -38,8 +38,28 @@ function remapReference(recordsByKey, record, nowMs) {
   return applyEdit(record, { ...record, data: { [field]: id } }, nowMs) ?? record;
 }
 
-function isSeparateProfile(local, imported) {
-  return local?.type === 'profile' && local.data.createdAt !== imported.data.createdAt;
+/**
+ * Merges a record into its restored copy when the phone has one and the file has the other, as
+ * with exports from before a deletion and after its restore.
+ */
+function mergeRestoredCopies(recordsByKey, storedRecords, importedRecords) {
+  const importedKeys = new Set(importedRecords.map(getRecordKey));
+  const storedOnlyKeys = [...storedRecords.keys()].filter(key => !importedKeys.has(key));
+  const importedOnlyKeys = [...importedKeys].filter(key => !storedRecords.has(key));
+  if (storedOnlyKeys.length === 0 || importedOnlyKeys.length === 0) {
+    return;
+  }
+
+  for (const key of [...storedOnlyKeys, ...importedOnlyKeys]) {
+    const original = recordsByKey.get(key);
+    const derived = { ...original, id: deriveUuid(original.id, RESTORED_ID_NAMESPACE) };
+    if (!original.deleted && recordsByKey.has(getRecordKey(derived))) {
+      const copy = { ...original, id: resolveLiveId(recordsByKey, derived) };
+      const copyKey = getRecordKey(copy);
+      recordsByKey.set(copyKey, mergeRecords(recordsByKey.get(copyKey), copy));
+      recordsByKey.set(key, createTombstone(original));
+    }
+  }
 }
 
 /**
@@ -55,7 +75,7 @@ export function prepareRestore(storedRecords, importedRecords, { goalCandidates,
     const imported = { ...record, id: resolveLiveId(storedRecords, record) };
     const key = getRecordKey(imported);
     const local = recordsByKey.get(key);
-    if (isSeparateProfile(local, imported)) {
+    if (local?.type === 'profile' && areSeparateProfiles(local, imported)) {
       const joined = joinProfiles(local, imported, { goalCandidates, nowMs });
       recordsByKey.set(key, joined.profile);
       accountState.goalCandidates = joined.goalCandidates;
@@ -63,6 +83,7 @@ export function prepareRestore(storedRecords, importedRecords, { goalCandidates,
       recordsByKey.set(key, mergeRecords(local, imported));
     }
   }
+  mergeRestoredCopies(recordsByKey, storedRecords, importedRecords);
 
   const records = [];
   for (const [key, merged] of recordsByKey) {
