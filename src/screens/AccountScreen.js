@@ -22,7 +22,7 @@ export function AccountScreen({ navigation }) {
   const dispatch = useDispatch();
   const accountQuery = useAccount();
 
-  async function handleLeave(thunk) {
+  async function dispatchAndGoBack(thunk) {
     await dispatch(thunk);
     navigation.goBack();
   }
@@ -40,12 +40,16 @@ export function AccountScreen({ navigation }) {
           subtitle={t('export.cloudDetail')}
           shareExport={shareCloudExport}
         />
-        <ConfirmRow icon={Unlink} textKey="unlink" onConfirm={() => handleLeave(unlinkAccount())} />
+        <ConfirmRow
+          icon={Unlink}
+          textKey="unlink"
+          onConfirm={() => dispatchAndGoBack(unlinkAccount())}
+        />
         <ConfirmRow
           icon={Trash2}
           tone="danger"
           textKey="deleteAccount"
-          onConfirm={() => handleLeave(deleteCloudAccount())}
+          onConfirm={() => dispatchAndGoBack(deleteCloudAccount())}
         />
       </ListGroup>
     </Screen>

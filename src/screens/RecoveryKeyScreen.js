@@ -26,9 +26,9 @@ export function RecoveryKeyScreen({ navigation }) {
   const [key] = useState(generateRouteKey);
   const recoveryKey = formatRecoveryKey(key);
   const copying = useAsyncAction(() => sharing.shareText(recoveryKey));
-  const registration = useAsyncAction(handleKept);
+  const registration = useAsyncAction(handleRegisterKey);
 
-  async function handleKept() {
+  async function handleRegisterKey() {
     try {
       await dispatch(registerRouteKey(key));
       navigation.goBack();

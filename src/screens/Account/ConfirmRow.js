@@ -6,7 +6,10 @@ import { ConfirmSheet } from '../../components/Sheet/ConfirmSheet';
 import { useToast } from '../../components/ToastHost';
 import { getErrorMessage } from './errorMessage';
 
-/** A row whose action needs confirmation. `textKey` holds its row, title, message, confirm and done. */
+/**
+ * A row whose action needs confirmation. `textKey` holds its row, title, message, confirm and done,
+ * and optionally its own words for error codes.
+ */
 export function ConfirmRow({ textKey, tone, onConfirm, ...rowProps }) {
   const { t } = useTranslation('account');
   const showToast = useToast();
@@ -17,7 +20,7 @@ export function ConfirmRow({ textKey, tone, onConfirm, ...rowProps }) {
     try {
       await onConfirm();
     } catch (error) {
-      setErrorMessage(getErrorMessage(t, error));
+      setErrorMessage(t(`${textKey}.errors.${error.code}`, getErrorMessage(t, error)));
       throw error;
     }
     showToast(t(`${textKey}.done`));

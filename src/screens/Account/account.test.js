@@ -58,6 +58,16 @@ it('explains a deletion that failed', async () => {
   expect(screen.getByText(/This needs a connection/)).toBeOnTheScreen();
 });
 
+it('says that a refused deletion may already have happened', async () => {
+  await pressButton(/example.com/);
+  await pressButton('Delete cloud account');
+  services.network.setRefusal({ status: 401, code: 'unauthorized' });
+
+  await pressButton('Delete account');
+
+  expect(screen.getByText(/may already be deleted/)).toBeOnTheScreen();
+});
+
 it('names the damaged item of a file', async () => {
   await pressButton(/Export as JSON/);
   const [{ content }] = services.sharing.sharedFiles;
