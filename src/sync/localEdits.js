@@ -12,8 +12,7 @@ export function markPending(record) {
 }
 
 /**
- * Gives a new version to each field whose value the edit changes. An unchanged field keeps its
- * version, so saving a whole form does not override another phone's edit of that field.
+ * Gives a new version to each field whose value the edit changes.
  * @param {import('../data/recordTypes').SyncRecord | undefined} record
  * @param {Edit} edit
  * @returns The edited record, or null when the edit has no effect.
