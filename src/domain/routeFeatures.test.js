@@ -12,8 +12,6 @@ const METERS_PER_DEGREE = 110_574;
 function createFeature(type, offsetM, lengthM = 0) {
   return {
     type,
-    lat: offsetM / METERS_PER_DEGREE,
-    lng: 0,
     offsetM,
     lengthM,
     offsetS: offsetM / SPEED_MPS,
@@ -50,7 +48,11 @@ describe('summarizeFeatures', () => {
     ['the same bridge from its far end', 300, true],
     ['another bridge of the same length', 2000, false],
   ])('tells whether %s is a return crossing', (_, secondOffsetM, isReturnCrossing) => {
-    const bridges = [100, secondOffsetM].map(offsetM => createFeature('bridge', offsetM, 200));
+    const bridges = [100, secondOffsetM].map(offsetM => ({
+      ...createFeature('bridge', offsetM, 200),
+      lat: offsetM / METERS_PER_DEGREE,
+      lng: 0,
+    }));
 
     expect(summarizeFeatures({ features: bridges, flags: [] }, [])).toMatchObject([
       { isReturnCrossing },
