@@ -1,5 +1,6 @@
-import { screen } from '@testing-library/react-native';
+import { fireEventAsync, screen } from '@testing-library/react-native';
 import { useState } from 'react';
+import { Keyboard } from 'react-native';
 import { renderComponent } from '../../../dev/testing/renderComponent';
 import { pressButton, typeText } from '../../../dev/testing/userActions';
 import { Button } from '../Button';
@@ -38,6 +39,25 @@ describe('Sheet', () => {
     const { services } = await openSheet(Sheet);
 
     expect(services.accessibility.focusedViews.at(-1).props.children).toBe('Title');
+  });
+
+  it('dismisses an open keyboard, which would cover it', async () => {
+    await renderComponent(<SheetOpener component={Sheet} />);
+    const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss');
+
+    await pressButton('Open');
+
+    expect(dismissKeyboard).toHaveBeenCalledTimes(1);
+  });
+
+  it('closes on the escape gesture, through a view that is not flattened', async () => {
+    await openSheet(Sheet);
+    const dialog = screen.getByLabelText('Title');
+    expect(dialog).toHaveProp('collapsable', false);
+
+    await fireEventAsync(dialog, 'accessibilityEscape');
+
+    expect(screen.queryByText('Title')).toBeNull();
   });
 
   it('returns focus to the control that opened it', async () => {

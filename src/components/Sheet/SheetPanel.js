@@ -28,6 +28,8 @@ export function SheetPanel({ title, message, isCovered, lastPressedRef, onClose,
 
   useEffect(() => {
     const openerRef = lastPressedRef.current;
+    // KeyboardAvoidingView ignores a keyboard that was open before it mounted.
+    Keyboard.dismiss();
     accessibility.focusView(titleRef.current);
     return () => {
       Keyboard.dismiss();
@@ -37,8 +39,10 @@ export function SheetPanel({ title, message, isCovered, lastPressedRef, onClose,
     };
   }, [accessibility, lastPressedRef]);
 
+  // A flattened view would never receive VoiceOver's escape gesture.
   return (
     <View
+      collapsable={false}
       role="dialog"
       aria-modal={!isCovered}
       aria-hidden={isCovered}
