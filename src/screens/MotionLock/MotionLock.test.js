@@ -1,5 +1,5 @@
 import { act, fireEventAsync, screen } from '@testing-library/react-native';
-import { BackHandler, Keyboard, Platform } from 'react-native';
+import { BackHandler, DeviceEventEmitter, Keyboard, Platform } from 'react-native';
 import { createGestureController } from 'react-native-gesture-handler/jest-utils';
 import { createFakeServices } from '../../../dev/fakes';
 import { createStepRecord } from '../../../dev/sampleData/practiceRecords';
@@ -57,6 +57,17 @@ describe('locking', () => {
     await renderLockedApp();
 
     expect(dismissKeyboard).toHaveBeenCalled();
+  });
+
+  it('dismisses a keyboard that a covered screen opens later', async () => {
+    await renderLockedApp();
+    const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss').mockClear();
+
+    await act(async () =>
+      DeviceEventEmitter.emit('keyboardDidShow', { endCoordinates: { screenY: 500, height: 300 } }),
+    );
+
+    expect(dismissKeyboard).toHaveBeenCalledTimes(1);
   });
 
   it('takes Back on Android', async () => {

@@ -19,6 +19,9 @@ export function MovingScreen({ isParkingAllowed, onParked }) {
 
   useEffect(() => {
     Keyboard.dismiss();
+    // A request that resolves under the lock can open a screen with an autoFocus input.
+    const subscription = Keyboard.addListener('keyboardDidShow', () => Keyboard.dismiss());
+    return () => subscription.remove();
   }, []);
 
   return (
