@@ -1,5 +1,5 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { DiscardSheet } from './DiscardSheet';
 
 /**
@@ -10,6 +10,11 @@ export function useDiscardGuard(isDirty) {
   const navigation = useNavigation();
   const isAllowedRef = useRef(false);
   const [blockedAction, setBlockedAction] = useState(null);
+
+  // A screen that stays in the stack after a save can be edited again.
+  useEffect(() => {
+    isAllowedRef.current = false;
+  }, [isDirty]);
 
   usePreventRemove(isDirty, ({ data }) => {
     if (isAllowedRef.current) {

@@ -126,6 +126,16 @@ describe('goals', () => {
     expect(screen.getByRole('heading', { name: 'Leave without saving?' })).toBeVisible();
   });
 
+  it('asks before Back discards text typed after an earlier save', async () => {
+    await openLocationRequest();
+    await pressButton('Back');
+
+    await typeText('Goal 1', 'Visit my brother');
+    await pressButton('Back');
+
+    expect(screen.getByRole('heading', { name: 'Leave without saving?' })).toBeVisible();
+  });
+
   it('goes back once the discard is confirmed', async () => {
     await openGoals();
     await typeText('Goal 1', 'Visit my sister');
