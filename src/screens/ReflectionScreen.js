@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useSelector } from 'react-redux';
 import { createDriveSession } from '../domain/driveSession';
 import { isReflected } from '../domain/reflections';
+import { useRecordSelector } from '../hooks/useRecordSelector';
 import { selectDriveSessionById, selectStepById } from '../store/selectors';
 import { MissingRecordScreen } from './Practice/MissingRecordScreen';
 import { EditReflectionForm } from './Reflection/EditReflectionForm';
@@ -19,7 +20,7 @@ export function ReflectionScreen({ route }) {
 }
 
 function RecordedDriveReflection({ driveSessionId, isAfterDrive }) {
-  const driveSession = useSelector(state => selectDriveSessionById(state, driveSessionId));
+  const driveSession = useRecordSelector(state => selectDriveSessionById(state, driveSessionId));
   // Fixed on mount, so that saving does not swap the form during the exit transition.
   const [isEditing] = useState(() => driveSession && isReflected(driveSession));
 

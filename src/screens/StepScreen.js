@@ -1,9 +1,9 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Sprout from 'lucide-react-native/icons/sprout';
 import { useTranslation } from 'react-i18next';
-import { useSelector } from 'react-redux';
 import { Button } from '../components/Button';
 import { Tag } from '../components/Tag';
+import { useRecordSelector } from '../hooks/useRecordSelector';
 import { selectLadderStepById } from '../store/ladderSelectors';
 import { MissingRecordScreen } from './Practice/MissingRecordScreen';
 import { LastReflectionCard } from './Step/LastReflectionCard';
@@ -20,7 +20,7 @@ const TAG_PROPS_BY_STATUS = {
 export function StepScreen({ navigation, route }) {
   const { t } = useTranslation('practice');
   const { stepId } = route.params;
-  const step = useSelector(state => selectLadderStepById(state, stepId));
+  const step = useRecordSelector(state => selectLadderStepById(state, stepId));
 
   if (!step) {
     return <MissingRecordScreen type="step" />;
