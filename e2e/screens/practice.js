@@ -10,6 +10,8 @@ import {
   saveReflection,
   simulateSpeed,
 } from '../practice/actions';
+import { createCloudAccount, linkAccount } from '../sync/accountActions';
+import { createSyncRecord } from '../sync/apiSession';
 
 const LONGEST_TITLE = 'Cross Woodrow Wilson Memorial Bridge westbound with Magdalen';
 const LONGEST_NOTE = 'Looking at the far end helped. The wind was less strong. '
@@ -55,11 +57,11 @@ const DENIED = {
   configureServices: ({ location }) => location.setPermissionStatus('denied'),
 };
 
-const press =
+const clickButtons =
   (...names) =>
   ({ page }) =>
     pressButtons(page, ...names);
-const choose =
+const clickRadio =
   name =>
   ({ page }) =>
     page.getByRole('radio', { name, exact: true }).click();
@@ -79,14 +81,20 @@ const showLadder = ({ page }) => openLadder(page);
 const failWrites = device =>
   device.evaluateServices(({ database }) => database.setWriteFailing(true));
 
-const OPEN_STEP = [showLadder, press(/, level \d+, Active/)];
-const OPEN_REFLECTION = [press('Start step'), choose('2, Tense'), press('I’m ready'), parkCar];
-const EDIT_REFLECTION = [showLadder, choose('Progress'), press(/It was quick/)];
+const ACTIVE_STEP_LABEL = /, level \d+, Active/;
+const OPEN_STEP = [showLadder, clickButtons(ACTIVE_STEP_LABEL)];
+const OPEN_REFLECTION = [
+  clickButtons('Start step'),
+  clickRadio('2, Tense'),
+  clickButtons('I’m ready'),
+  parkCar,
+];
+const EDIT_REFLECTION = [showLadder, clickRadio('Progress'), clickButtons(/It was quick/)];
 
 function reflectOnStep(comfortName, outcomeName) {
   return [
     ...OPEN_STEP,
-    press(/I already did this/),
+    clickButtons(/I already did this/),
     ({ page }) => saveReflection(page, comfortName, outcomeName),
     waitForText('One small step is plenty.'),
   ];
@@ -96,6 +104,15 @@ async function startMoving(device) {
   await locateButton(device.page, 'Start step').waitFor();
   await simulateSpeed(device, 30, 7);
   await device.page.getByText(MOVING_REMINDER).waitFor();
+}
+
+async function deleteOpenStepRemotely({ page }) {
+  const session = await createCloudAccount([step]);
+  await linkAccount(page, session.email);
+  await openLadder(page);
+  await pressButtons(page, ACTIVE_STEP_LABEL);
+  const tombstone = { ...createSyncRecord(step), deleted: true };
+  await session.callApi('PUT /sync/progress', { records: [tombstone] });
 }
 
 function defineState(name, options, ...actions) {
@@ -119,68 +136,96 @@ export const screenStates = [
   defineState('home-all-completed', COMPLETED),
   defineState('home-pending-reflection', SKIPPED),
   defineState('home-recognition', ACTIVE, reflectOnStep('4, Steady', 'Mark complete')),
-  defineState('home-same-level', ACTIVE, reflectOnStep('3, Okay', 'Mark complete'), press('Close')),
+  defineState(
+    'home-same-level',
+    ACTIVE,
+    reflectOnStep('3, Okay', 'Mark complete'),
+    clickButtons('Close'),
+  ),
   defineState('home-hard-drive', ACTIVE, reflectOnStep('2, Tense', 'Repeat step')),
-  defineState('exercise-reset', EMPTY, press('30-second reset'), advanceClock(11)),
-  defineState('exercise-prep', EMPTY, press('2-minute prep'), advanceClock(41)),
-  defineState('exercise-paused', EMPTY, press('2-minute prep'), advanceClock(43), press('Pause')),
-  defineState('exercise-finished', EMPTY, press('30-second reset'), advanceClock(31)),
+  defineState('exercise-reset', EMPTY, clickButtons('30-second reset'), advanceClock(11)),
+  defineState('exercise-prep', EMPTY, clickButtons('2-minute prep'), advanceClock(41)),
+  defineState(
+    'exercise-paused',
+    EMPTY,
+    clickButtons('2-minute prep'),
+    advanceClock(43),
+    clickButtons('Pause'),
+  ),
+  defineState('exercise-finished', EMPTY, clickButtons('30-second reset'), advanceClock(31)),
   defineState('ladder-empty', EMPTY, showLadder),
   defineState('ladder', HISTORY, showLadder),
   defineState('ladder-longest', LONGEST, showLadder),
-  defineState('ladder-reorder', HISTORY, showLadder, press('Reorder steps')),
+  defineState('ladder-reorder', HISTORY, showLadder, clickButtons('Reorder steps')),
   defineState(
     'ladder-level-change',
     ACTIVE,
     showLadder,
-    press('Reorder steps', /Move down: Cross Mill/),
+    clickButtons('Reorder steps', /Move down: Cross Mill/),
   ),
-  defineState('library', HISTORY, showLadder, press('Browse all')),
+  defineState('library', HISTORY, showLadder, clickButtons('Browse all')),
   defineState(
     'library-incident',
     EMPTY,
     showLadder,
-    press('Browse all'),
-    choose('After an incident'),
+    clickButtons('Browse all'),
+    clickRadio('After an incident'),
   ),
   defineState('step', HISTORY, OPEN_STEP),
   defineState('step-longest', LONGEST, OPEN_STEP),
-  defineState('step-smaller', ACTIVE, OPEN_STEP, press('Make it smaller')),
-  defineState('step-delete', LONGEST, OPEN_STEP, press('Delete step')),
-  defineState('editor-hint', EMPTY, showLadder, press('Add a step', 'Save')),
-  defineState('editor-smaller', LONGEST, OPEN_STEP, press('Make it smaller', /With company/)),
-  defineState('editor-save-failure', ACTIVE, showLadder, failWrites, press('Edit step', 'Save')),
-  defineState('drive', ACTIVE, press('Start step'), choose('2, Tense')),
-  defineState('drive-longest', LONGEST, press('Start step')),
-  defineState('drive-route', ROUTE, press('Start step')),
-  defineState('drive-manual', DENIED, press('Start step')),
+  defineState('step-smaller', ACTIVE, OPEN_STEP, clickButtons('Make it smaller')),
+  defineState('step-delete', LONGEST, OPEN_STEP, clickButtons('Delete step')),
+  defineState('step-missing', ACTIVE, deleteOpenStepRemotely, waitForText('This step was deleted')),
+  defineState('editor-hint', EMPTY, showLadder, clickButtons('Add a step', 'Save')),
+  defineState(
+    'editor-smaller',
+    LONGEST,
+    OPEN_STEP,
+    clickButtons('Make it smaller', /With company/),
+  ),
+  defineState(
+    'editor-save-failure',
+    ACTIVE,
+    showLadder,
+    failWrites,
+    clickButtons('Edit step', 'Save'),
+  ),
+  defineState('drive', ACTIVE, clickButtons('Start step'), clickRadio('2, Tense')),
+  defineState('drive-longest', LONGEST, clickButtons('Start step')),
+  defineState('drive-route', ROUTE, clickButtons('Start step')),
+  defineState('drive-manual', DENIED, clickButtons('Start step')),
   defineState(
     'drive-stationary',
     STATIONARY,
-    press('Start step', 'I’m ready'),
+    clickButtons('Start step', 'I’m ready'),
     waitForText('I’m done'),
   ),
   defineState('moving', ACTIVE, startMoving),
-  defineState('moving-stopped', DENIED, press('Start step', 'I’m ready'), waitForText('Hold for')),
+  defineState(
+    'moving-stopped',
+    DENIED,
+    clickButtons('Start step', 'I’m ready'),
+    waitForText('Hold for'),
+  ),
   defineState(
     'reflection',
     ACTIVE,
     OPEN_REFLECTION,
-    choose('4, Steady'),
+    clickRadio('4, Steady'),
     fillText(LONGEST_NOTE.slice(0, 56)),
   ),
-  defineState('reflection-hint', ACTIVE, OPEN_REFLECTION, press('Mark complete')),
+  defineState('reflection-hint', ACTIVE, OPEN_REFLECTION, clickButtons('Mark complete')),
   defineState(
     'reflection-longest',
     LONGEST,
     OPEN_REFLECTION,
-    choose('1, Very tense'),
+    clickRadio('1, Very tense'),
     fillText(`${LONGEST_NOTE}!`),
   ),
-  defineState('reflection-skipped', SKIPPED, press(/Add how your last drive felt/)),
-  defineState('reflection-unrecorded', ACTIVE, OPEN_STEP, press(/I already did this/)),
-  defineState('reflection-edit', COMPLETED, EDIT_REFLECTION, choose('Repeat step')),
-  defineState('reflection-delete', COMPLETED, EDIT_REFLECTION, press('Delete reflection')),
-  defineState('tips', EMPTY, press(/Bridge tip/)),
-  defineState('panic-help', EMPTY, press(/If panic comes/)),
+  defineState('reflection-skipped', SKIPPED, clickButtons(/Add how your last drive felt/)),
+  defineState('reflection-unrecorded', ACTIVE, OPEN_STEP, clickButtons(/I already did this/)),
+  defineState('reflection-edit', COMPLETED, EDIT_REFLECTION, clickRadio('Repeat step')),
+  defineState('reflection-delete', COMPLETED, EDIT_REFLECTION, clickButtons('Delete reflection')),
+  defineState('tips', EMPTY, clickButtons(/Bridge tip/)),
+  defineState('panic-help', EMPTY, clickButtons(/If panic comes/)),
 ];
