@@ -2,11 +2,11 @@ import Vibrate from 'lucide-react-native/icons/vibrate';
 import VibrateOff from 'lucide-react-native/icons/vibrate-off';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useDispatch, useSelector } from 'react-redux';
+import { useSelector } from 'react-redux';
 import { AppText } from '../../components/AppText';
 import { IconButton } from '../../components/IconButton';
 import { BackButton } from '../../components/Screen/BackButton';
-import { useToast } from '../../components/ToastHost';
+import { useAutoSave } from '../../hooks/useAutoSave';
 import { updateProfile } from '../../store/records';
 import { selectProfile } from '../../store/selectors';
 import { createStylesHook } from '../../theme';
@@ -15,15 +15,8 @@ import { exerciseColors } from '../../theme/colors';
 export function ExerciseHeader({ title }) {
   const { t } = useTranslation('home');
   const styles = useStyles();
-  const dispatch = useDispatch();
-  const showToast = useToast();
+  const saveChange = useAutoSave();
   const { hapticsOn } = useSelector(selectProfile);
-
-  function handleToggleHaptics() {
-    dispatch(updateProfile({ hapticsOn: !hapticsOn })).catch(() =>
-      showToast(t('common:errors.saveFailed')),
-    );
-  }
 
   return (
     <View style={styles.header}>
@@ -36,7 +29,7 @@ export function ExerciseHeader({ title }) {
         aria-checked={hapticsOn}
         icon={hapticsOn ? Vibrate : VibrateOff}
         label={t('player.haptics')}
-        onPress={handleToggleHaptics}
+        onPress={() => saveChange(updateProfile({ hapticsOn: !hapticsOn }))}
         style={styles.control}
       />
     </View>
