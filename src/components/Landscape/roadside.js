@@ -1,13 +1,13 @@
 // Small objects that scenes place on the terrain. x and y locate an object's base.
 import { Circle, Ellipse, G, Path, Rect } from 'react-native-svg';
 
-function Placed({ x, y, scale = 1, children }) {
+function TransformGroup({ x, y, scale = 1, children }) {
   return <G transform={`translate(${x} ${y}) scale(${scale})`}>{children}</G>;
 }
 
-export function Car({ palette, hasOccupants = false, ...placement }) {
+export function Car({ palette, hasOccupants = false, ...transform }) {
   return (
-    <Placed {...placement}>
+    <TransformGroup {...transform}>
       <Path d="M-11-2v3M11-2v3" stroke={palette.tyre} strokeWidth={5} strokeLinecap="round" />
       <Path d="M-12-12l2.5-8q1-3 4-3h11q3 0 4 3l2.5 8Z" fill={palette.car} />
       <Rect x={-15} y={-13} width={30} height={12} rx={4} fill={palette.car} />
@@ -20,14 +20,14 @@ export function Car({ palette, hasOccupants = false, ...placement }) {
           <Path d="M-7.2-13q3.4-4.4 6.8 0ZM.4-13q3.4-4.4 6.8 0Z" />
         </G>
       ) : null}
-    </Placed>
+    </TransformGroup>
   );
 }
 
 /** `symbol` is a path in the sign's coordinates, centred on (0, -34). */
-export function Sign({ palette, symbol, width = 22, ...placement }) {
+export function Sign({ palette, symbol, width = 22, ...transform }) {
   return (
-    <Placed {...placement}>
+    <TransformGroup {...transform}>
       <Rect x={-1} y={-26} width={2} height={26} rx={1} fill={palette.structure} />
       <Rect
         x={-width / 2}
@@ -47,13 +47,13 @@ export function Sign({ palette, symbol, width = 22, ...placement }) {
         strokeLinecap="round"
         strokeLinejoin="round"
       />
-    </Placed>
+    </TransformGroup>
   );
 }
 
-export function StreetLamp({ palette, ...placement }) {
+export function StreetLamp({ palette, ...transform }) {
   return (
-    <Placed {...placement}>
+    <TransformGroup {...transform}>
       <G fill={palette.lamp}>
         <Path d="M-14-41L-36 0H8Z" opacity={0.08} />
         <Ellipse cx={-14} cy={0} rx={22} ry={5} opacity={0.16} />
@@ -67,13 +67,13 @@ export function StreetLamp({ palette, ...placement }) {
         strokeLinecap="round"
       />
       <Circle cx={-14} cy={-41} r={3} fill={palette.lamp} />
-    </Placed>
+    </TransformGroup>
   );
 }
 
-export function TrafficLight({ palette, ...placement }) {
+export function TrafficLight({ palette, ...transform }) {
   return (
-    <Placed {...placement}>
+    <TransformGroup {...transform}>
       <Rect x={-1} y={-22} width={2} height={22} rx={1} fill={palette.structure} />
       <Rect
         x={-6}
@@ -90,16 +90,16 @@ export function TrafficLight({ palette, ...placement }) {
         <Circle cy={-35.5} r={2.8} />
       </G>
       <Circle cy={-27.5} r={3.2} fill={palette.signal} />
-    </Placed>
+    </TransformGroup>
   );
 }
 
-export function House({ palette, ...placement }) {
+export function House({ palette, ...transform }) {
   return (
-    <Placed {...placement}>
+    <TransformGroup {...transform}>
       <Rect x={-9} y={-12} width={18} height={12} rx={1} fill={palette.structure} />
       <Path d="M-11.5-11L0-21 11.5-11Z" fill={palette.car} />
       <Path d="M-6-8h4v4h-4ZM2-8h4v8h-4Z" fill={palette.mountains} />
-    </Placed>
+    </TransformGroup>
   );
 }

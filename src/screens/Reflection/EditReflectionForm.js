@@ -37,7 +37,7 @@ export function EditReflectionForm({ driveSession }) {
   }
 
   async function handleSave() {
-    const reflection = form.submit();
+    const reflection = form.submitForm();
     if (reflection) {
       await dispatch(updateReflection(driveSession, { ...reflection, outcome }));
       handleDone();

@@ -34,7 +34,7 @@ export function NewReflectionForm({ mode, driveSession, draftId }) {
   }
 
   async function handleSave(outcome) {
-    const reflection = form.submit();
+    const reflection = form.submitForm();
     if (!reflection) {
       return;
     }

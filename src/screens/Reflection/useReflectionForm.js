@@ -3,7 +3,7 @@ import { findInvalidReflectionField } from '../../domain/reflections';
 import { normalizeText } from '../../domain/text';
 
 /**
- * Holds the state of ReflectionFields; pass `scrollRef` to their Screen. `submit` returns the
+ * Holds the state of ReflectionFields; pass `scrollRef` to their Screen. `submitForm` returns the
  * values as they are stored, or scrolls to the field that prevents the save and returns null.
  */
 export function useReflectionForm(initialValues, onChange) {
@@ -25,7 +25,7 @@ export function useReflectionForm(initialValues, onChange) {
     offsetsByFieldRef.current[field] = nativeEvent.layout.y;
   }
 
-  function submit() {
+  function submitForm() {
     const reflection = { comfort: values.comfort, note: normalizeText(values.note) };
     const invalidField = findInvalidReflectionField(reflection);
     setIsSubmitted(true);
@@ -36,5 +36,5 @@ export function useReflectionForm(initialValues, onChange) {
     return reflection;
   }
 
-  return { scrollRef, values, isSubmitted, updateValues, recordFieldLayout, submit };
+  return { scrollRef, values, isSubmitted, updateValues, recordFieldLayout, submitForm };
 }
