@@ -66,6 +66,7 @@ export function drawBaseMap(map, layers, colorScheme) {
   return () => {
     map.off('zoomend', scaleWidths);
     group.remove();
-    renderer.remove();
+    // Leaflet can still have a redraw scheduled, which throws on a removed canvas.
+    requestAnimationFrame(() => renderer.remove());
   };
 }
