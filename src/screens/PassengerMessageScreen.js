@@ -93,8 +93,8 @@ function formatMessage(t, step, requests) {
   ].join('\n\n');
 }
 
-const useStyles = createStylesHook(({ colors, radii, spacing }) => ({
-  chip: { flexGrow: 1 },
+const useStyles = createStylesHook(({ colors, isLargeText, radii, spacing }) => ({
+  chip: { flexGrow: 1, flexBasis: isLargeText ? '100%' : '40%', paddingHorizontal: spacing.xs },
   bubble: {
     padding: spacing.md,
     borderRadius: radii.card,
