@@ -31,22 +31,26 @@ function ScheduleForm({ onSaved }) {
   const dispatch = useDispatch();
   const { formatTimeOfDay } = useDateFormats();
   const profile = useSelector(selectProfile);
-  const [reminderDays, setReminderDays] = useState(profile.reminderDays);
-  const [reminderTime, setReminderTime] = useState(profile.reminderTime);
+  // Only edited fields are saved, so that a change that syncs in meanwhile is kept.
+  const [edits, setEdits] = useState({});
   const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const { reminderDays, reminderTime } = { ...profile, ...edits };
   const hasDays = reminderDays.length > 0;
   const shiftMessage = formatQuietHoursShift({ t, formatTimeOfDay }, { ...profile, reminderTime });
 
   async function handleSave() {
     if (hasDays) {
-      await dispatch(updateProfile({ reminderDays, reminderTime }));
+      await dispatch(updateProfile(edits));
       onSaved();
     }
   }
 
   return (
     <>
-      <DayPicker value={reminderDays} onChange={setReminderDays} />
+      <DayPicker
+        value={reminderDays}
+        onChange={days => setEdits({ ...edits, reminderDays: days })}
+      />
       {hasDays ? null : <Hint message={t('schedule.missingDays')} />}
       <TimeField
         label={t('schedule.time')}
@@ -58,7 +62,7 @@ function ScheduleForm({ onSaved }) {
         <TimePickerPanel
           label={t('schedule.picker')}
           value={reminderTime}
-          onChange={setReminderTime}
+          onChange={time => setEdits({ ...edits, reminderTime: time })}
           onClose={() => setIsPickerOpen(false)}
         />
       ) : null}

@@ -5,7 +5,7 @@ import { parkCar, startDrive } from '../../../dev/testing/driveActions';
 import { createSyncedDevice } from '../../../dev/testing/headlessDevice';
 import { renderOnboardedApp } from '../../../dev/testing/renderApp';
 import { returnToForeground } from '../../../dev/testing/settingsActions';
-import { advanceTime, openTab, pressControl } from '../../../dev/testing/userActions';
+import { advanceTime, openTab, pressButton, pressControl } from '../../../dev/testing/userActions';
 import { updateProfile } from '../../store/records';
 
 const SATURDAY_REMINDER = new Date('2027-01-09T10:00-05:00');
@@ -80,15 +80,39 @@ it('leaves nothing scheduled when reminders are switched off during a slow run',
   expect(getTimes()).toEqual([]);
 });
 
-it('follows a change that arrives from another phone', async () => {
-  const server = createFakeServer();
-  const otherDevice = await createSyncedDevice(server);
-  jest.advanceTimersByTime(60_000);
-  const { services } = await createSyncedDevice(server);
-  const { getTimes } = await renderWithReminders({ services });
+describe('when another phone changes the time', () => {
+  async function renderSyncedApp() {
+    const server = createFakeServer();
+    const otherDevice = await createSyncedDevice(server);
+    // The server sends one sign-in code a minute.
+    jest.advanceTimersByTime(60_000);
+    const { services } = await createSyncedDevice(server);
 
-  await otherDevice.dispatch(updateProfile({ reminderTime: '18:30' }));
-  await Promise.all([otherDevice.runSync(), advanceTime(10_000)]);
+    async function syncReminderTime(reminderTime) {
+      await otherDevice.dispatch(updateProfile({ reminderTime }));
+      await Promise.all([otherDevice.runSync(), advanceTime(10_000)]);
+    }
 
-  expect(getTimes()[0]).toEqual(new Date('2027-01-09T18:30-05:00'));
+    return { ...(await renderWithReminders({ services })), syncReminderTime };
+  }
+
+  it('reschedules', async () => {
+    const { getTimes, syncReminderTime } = await renderSyncedApp();
+
+    await syncReminderTime('18:30');
+
+    expect(getTimes()[0]).toEqual(new Date('2027-01-09T18:30-05:00'));
+  });
+
+  it('keeps that time when an open schedule form saves other days', async () => {
+    const { getTimes, syncReminderTime } = await renderSyncedApp();
+    await openTab('Settings');
+    await pressButton('Days and time');
+    await pressControl('checkbox', 'Saturday');
+
+    await syncReminderTime('18:30');
+    await pressButton('Save');
+
+    expect(getTimes()[0]).toEqual(new Date('2027-01-12T18:30-05:00'));
+  });
 });
