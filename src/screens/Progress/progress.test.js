@@ -21,8 +21,9 @@ function createDrives(ratings, lastAgeDays = 1) {
 }
 
 async function renderProgress(records) {
-  await renderOnboardedApp({ records });
+  const { services } = await renderOnboardedApp({ records });
   await openProgress();
+  return services;
 }
 
 function getChart(ratings) {
@@ -54,6 +55,14 @@ it('pages the chart back to the first reflection', async () => {
 
   expect(getChart(ratings.slice(0, 10))).toBeVisible();
   expect(screen.getByRole('button', { name: 'Earlier drives' })).toBeDisabled();
+});
+
+it('announces the dates of another page of the chart', async () => {
+  const { accessibility } = await renderProgress([step, ...createDrives(Array(12).fill(3))]);
+
+  await pressButton('Earlier drives');
+
+  expect(accessibility.announcements).toEqual([expect.stringMatching(/^Dec\s28.*Jan\s6/)]);
 });
 
 it('lists a drive without a reflection and leaves it out of the chart', async () => {
