@@ -8,6 +8,7 @@ import (
 	"os"
 
 	"github.com/schollz/progressbar/v3"
+	"gorm.io/gorm"
 
 	"layby/internal/config"
 	"layby/internal/database"
@@ -15,7 +16,7 @@ import (
 	"layby/internal/roadgraph"
 )
 
-func runImportMap(ctx context.Context, args []string) (err error) {
+func runImportMap(ctx context.Context, args []string) error {
 	options, err := parseImportArguments(args)
 	if err != nil {
 		return err
@@ -24,11 +25,10 @@ func runImportMap(ctx context.Context, args []string) (err error) {
 	if err != nil {
 		return err
 	}
-	db, err := database.Open(ctx, settings.DatabaseURL)
-	if err != nil {
-		return err
-	}
-	defer func() { err = errors.Join(err, database.Close(db)) }()
+	return runWithDatabase(ctx, settings.DatabaseURL, func(db *gorm.DB) error { return importMap(ctx, db, settings.DataDir, options) })
+}
+
+func importMap(ctx context.Context, db *gorm.DB, dataDir string, options mapstore.ImportOptions) error {
 	if err := database.CheckMigrated(ctx, db); err != nil {
 		return err
 	}
@@ -41,7 +41,7 @@ func runImportMap(ctx context.Context, args []string) (err error) {
 		// A failure to draw the bar must not stop the import.
 		_ = bar.Set(int(100 * fraction))
 	}
-	summary, err := mapstore.New(db, settings.DataDir).Import(ctx, options)
+	summary, err := mapstore.New(db, dataDir).Import(ctx, options)
 	fmt.Fprintln(os.Stderr)
 	if err != nil {
 		return err

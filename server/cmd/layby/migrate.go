@@ -2,9 +2,10 @@ package main
 
 import (
 	"context"
-	"errors"
 	"fmt"
 	"os"
+
+	"gorm.io/gorm"
 
 	"layby/internal/config"
 	"layby/internal/database"
@@ -18,11 +19,8 @@ func runMigrate(ctx context.Context, args []string) error {
 	if err != nil {
 		return err
 	}
-	db, err := database.Open(ctx, settings.DatabaseURL)
+	err = runWithDatabase(ctx, settings.DatabaseURL, func(db *gorm.DB) error { return database.Migrate(ctx, db) })
 	if err != nil {
-		return err
-	}
-	if err := errors.Join(database.Migrate(ctx, db), database.Close(db)); err != nil {
 		return err
 	}
 	fmt.Println("The database schema is up to date.")

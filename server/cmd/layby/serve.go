@@ -2,7 +2,6 @@ package main
 
 import (
 	"context"
-	"errors"
 	"fmt"
 	"log/slog"
 	"net"
@@ -10,14 +9,14 @@ import (
 	"time"
 
 	"github.com/redis/go-redis/v9"
+	"gorm.io/gorm"
 
 	"layby/internal/app"
 	"layby/internal/config"
-	"layby/internal/database"
 	"layby/internal/httpapi"
 )
 
-func runServe(ctx context.Context, args []string) (err error) {
+func runServe(ctx context.Context, args []string) error {
 	if len(args) > 0 {
 		return fmt.Errorf("unexpected argument %q; settings are environment variables", args[0])
 	}
@@ -25,12 +24,10 @@ func runServe(ctx context.Context, args []string) (err error) {
 	if err != nil {
 		return err
 	}
-	db, err := database.Open(ctx, settings.DatabaseURL)
-	if err != nil {
-		return err
-	}
-	defer func() { err = errors.Join(err, database.Close(db)) }()
+	return runWithDatabase(ctx, settings.DatabaseURL, func(db *gorm.DB) error { return serveAPI(ctx, settings, db) })
+}
 
+func serveAPI(ctx context.Context, settings config.Server, db *gorm.DB) error {
 	logger := slog.New(slog.NewJSONHandler(os.Stdout, nil))
 	redis.SetLogger(redisLogger{logger})
 	server, err := app.New(ctx, app.Options{Settings: settings, DB: db, Logger: logger, RateLimits: httpapi.DefaultRateLimits(), Now: time.Now})
