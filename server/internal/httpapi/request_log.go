@@ -1,7 +1,10 @@
 package httpapi
 
 import (
+	"errors"
 	"log/slog"
+	"net"
+	"net/http"
 
 	"github.com/labstack/echo/v4"
 	"github.com/labstack/echo/v4/middleware"
@@ -25,7 +28,7 @@ func logRequests(logger *slog.Logger) echo.MiddlewareFunc {
 				slog.Int("status", values.Status),
 				slog.Int64("latencyMs", values.Latency.Milliseconds()),
 			}
-			if values.Error != nil {
+			if values.Error != nil && !isClientDisconnect(values) {
 				appError := classifyError(values.Error)
 				attributes = append(attributes, slog.String("code", string(appError.Code)))
 				if appError.Cause != nil {
@@ -37,4 +40,10 @@ func logRequests(logger *slog.Logger) echo.MiddlewareFunc {
 			return nil
 		},
 	})
+}
+
+// isClientDisconnect detects a network error after the response began. Its text has the peer's IP address.
+func isClientDisconnect(values middleware.RequestLoggerValues) bool {
+	_, isNetworkError := errors.AsType[*net.OpError](values.Error)
+	return isNetworkError && values.Status == http.StatusOK
 }

@@ -1,8 +1,11 @@
 package httpapi_test
 
 import (
+	"net"
 	"net/http"
+	"net/http/httptest"
 	"strings"
+	"syscall"
 	"testing"
 
 	"github.com/stretchr/testify/assert"
@@ -58,4 +61,22 @@ func TestRequestLogOmitsTheAddressTheQueryAndTheBody(t *testing.T) {
 	assert.Contains(t, log, `"route":"/places/search"`)
 	assert.NotContains(t, log, "private")
 	assert.NotContains(t, log, "127.0.0.1")
+}
+
+type disconnectedWriter struct {
+	http.ResponseWriter
+}
+
+func (disconnectedWriter) Write([]byte) (int, error) {
+	return 0, &net.OpError{Op: "write", Addr: &net.TCPAddr{IP: net.ParseIP("192.0.2.1")}, Err: syscall.EPIPE}
+}
+
+func TestDisconnectDuringAResponseDoesNotLogTheAddress(t *testing.T) {
+	t.Parallel()
+	server := testserver.Start(t)
+
+	server.App.Handler.ServeHTTP(disconnectedWriter{httptest.NewRecorder()}, httptest.NewRequest(http.MethodGet, "/healthz", nil))
+
+	assert.Contains(t, server.ReadLog(t), "/healthz")
+	assert.NotContains(t, server.ReadLog(t), "192.0.2.1")
 }
