@@ -3,11 +3,14 @@ package account
 import (
 	"context"
 	"fmt"
+	"time"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
 	"gorm.io/gorm/clause"
 )
+
+const unusedAccountLifetime = 24 * time.Hour
 
 // DeleteAccount removes an account with its rows, files and sign-in history.
 func (s *Service) DeleteAccount(ctx context.Context, accountID uuid.UUID) error {
@@ -40,6 +43,14 @@ func (s *Service) DeleteAccountWithCode(ctx context.Context, emailInput, codeInp
 	}
 	s.releaseResources(accountID)
 	return true, nil
+}
+
+// DeleteUnusedAccounts removes the address of a user who verified a code and then cancelled the link.
+func (s *Service) DeleteUnusedAccounts(ctx context.Context) error {
+	return s.DB.WithContext(ctx).
+		Where("revision = 0 AND route_key_id IS NULL AND created_at <= ?", s.Now().Add(-unusedAccountLifetime)).
+		Where("NOT EXISTS (SELECT FROM auth_sessions WHERE account_id = accounts.id)").
+		Delete(&Account{}).Error
 }
 
 // deleteRows returns uuid.Nil when email has no account. It takes the code requests before the

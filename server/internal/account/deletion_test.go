@@ -2,8 +2,10 @@ package account_test
 
 import (
 	"net/http"
+	"strings"
 	"sync"
 	"testing"
+	"time"
 
 	"github.com/stretchr/testify/assert"
 
@@ -81,4 +83,20 @@ func TestPushesDuringDeletionLeaveNothing(t *testing.T) {
 
 	assert.Empty(t, server.DumpRows(t, testserver.AccountTables...))
 	assert.NoDirExists(t, server.GetAccountDirectory(phone))
+}
+
+func TestCleanupDeletesOnlyAccountsWithoutRecordsOrSessions(t *testing.T) {
+	t.Parallel()
+	server := testserver.Start(t)
+	server.SignIn(t, "linked@example.com")
+	for _, phone := range []testserver.Phone{server.SignIn(t, email), createFilledAccount(t, server, "unlinked@example.com")} {
+		phone.Send(t, http.MethodDelete, "/auth/session", nil).RequireStatus(t, http.StatusNoContent)
+	}
+	server.AdvanceClock(24 * time.Hour)
+
+	server.RunCleanup(t)
+
+	rows := server.DumpRows(t, "accounts")
+	assert.Len(t, rows, 2)
+	assert.NotContains(t, strings.Join(rows, "\n"), email)
 }

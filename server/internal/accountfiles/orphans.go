@@ -2,8 +2,6 @@ package accountfiles
 
 import (
 	"context"
-	"errors"
-	"io/fs"
 	"slices"
 	"time"
 
@@ -27,7 +25,7 @@ func (s *Store) RemoveOrphans(ctx context.Context, cutoff time.Time, getReferenc
 	for _, directory := range directories {
 		accountID, err := uuid.Parse(directory.Name())
 		if err != nil {
-			// Not ours: lost+found, for example.
+			// The name is not an account id: lost+found, for example.
 			continue
 		}
 		references, err := getReferences(ctx, accountID)
@@ -44,9 +42,8 @@ func (s *Store) RemoveOrphans(ctx context.Context, cutoff time.Time, getReferenc
 }
 
 func (s *Store) removeUnreferencedFiles(accountID uuid.UUID, cutoff time.Time, referencedNames []string) error {
-	files, err := afero.ReadDir(s.fileSystem, accountID.String())
-	// The account can have been deleted since its directory was listed.
-	if err != nil && !errors.Is(err, fs.ErrNotExist) {
+	files, err := s.listFiles(accountID)
+	if err != nil {
 		return err
 	}
 	slices.Sort(referencedNames)

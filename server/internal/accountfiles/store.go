@@ -73,6 +73,24 @@ func (s *Store) ReadFile(accountID uuid.UUID, name string) ([]byte, error) {
 	return afero.ReadFile(s.fileSystem, getPath(accountID, name))
 }
 
+// GetFileSizes returns the size in bytes of each of the account's files, by name.
+func (s *Store) GetFileSizes(accountID uuid.UUID) (map[string]int, error) {
+	files, err := s.listFiles(accountID)
+	sizes := map[string]int{}
+	for _, file := range files {
+		sizes[file.Name()] = int(file.Size())
+	}
+	return sizes, err
+}
+
+func (s *Store) listFiles(accountID uuid.UUID) ([]os.FileInfo, error) {
+	files, err := afero.ReadDir(s.fileSystem, accountID.String())
+	if errors.Is(err, os.ErrNotExist) {
+		return nil, nil
+	}
+	return files, err
+}
+
 // DiscardFiles removes files that no row references. A failure is only logged, since RemoveOrphans retries it.
 func (s *Store) DiscardFiles(accountID uuid.UUID, names ...string) {
 	for _, name := range names {

@@ -4,6 +4,7 @@ import (
 	"context"
 	"errors"
 	"fmt"
+	"io/fs"
 	netmail "net/mail"
 	"path/filepath"
 
@@ -29,7 +30,7 @@ func (a *App) wireAccounts(ctx context.Context, options Options, handler *httpap
 	if err != nil {
 		return err
 	}
-	files, err := accountfiles.NewStore(afero.NewOsFs(), filepath.Join(settings.DataDir, "accounts"), logger)
+	files, err := openAccountFiles(ctx, options)
 	if err != nil {
 		return fmt.Errorf("prepare DATA_DIR: %w", err)
 	}
@@ -70,6 +71,8 @@ func (a *App) wireAccounts(ctx context.Context, options Options, handler *httpap
 			handler.Auth.DeleteExpired,
 			handler.Records.DeleteExpiredCursors,
 			handler.Records.RemoveOrphanFiles,
+			handler.Records.ResetCursorsOfMissingBlobs,
+			handler.Accounts.DeleteUnusedAccounts,
 		},
 	}
 	relayEvents := func(ctx context.Context) error {
@@ -77,4 +80,20 @@ func (a *App) wireAccounts(ctx context.Context, options Options, handler *httpap
 	}
 	a.workers = append(a.workers, worker.Run, relayEvents)
 	return nil
+}
+
+// openAccountFiles refuses a DATA_DIR that looks unmounted. A replica that used it would leave
+// routes out of pulls, and acknowledge blobs that the mount then hides.
+func openAccountFiles(ctx context.Context, options Options) (*accountfiles.Store, error) {
+	fileSystem, directory := afero.NewOsFs(), filepath.Join(options.Settings.DataDir, "accounts")
+	if _, err := fileSystem.Stat(directory); errors.Is(err, fs.ErrNotExist) {
+		hasBlobs, err := syncstore.HasBlobs(ctx, options.DB)
+		if err != nil {
+			return nil, err
+		}
+		if hasBlobs {
+			return nil, fmt.Errorf("the database refers to files in %s, which does not exist; mount or restore it, or create it to start without them", directory)
+		}
+	}
+	return accountfiles.NewStore(fileSystem, directory, options.Logger)
 }

@@ -33,6 +33,18 @@ func TestServerIsReadyWithoutAMap(t *testing.T) {
 	testserver.Start(t).Send(t, http.MethodGet, "/readyz", nil).RequireStatus(t, http.StatusOK)
 }
 
+func TestUnmountedDataDirStopsTheStart(t *testing.T) {
+	t.Parallel()
+	server := testserver.Start(t)
+	server.SignIn(t, "sam@example.com").EnableRouteSync(t).PushRecords(t, samplerecords.NewRoute("ciphertext"))
+	options := server.Options
+	options.Settings.DataDir = t.TempDir()
+
+	_, err := app.New(t.Context(), options)
+
+	assert.ErrorContains(t, err, "mount or restore")
+}
+
 func TestShutdownFinishesARequestInFlight(t *testing.T) {
 	t.Parallel()
 	server := testserver.Start(t)

@@ -9,7 +9,7 @@ import (
 	"layby/internal/apperror"
 )
 
-// RedeemCode uses up the address's newest code and calls onRedeemed, with the normalised address,
+// RedeemCode marks the newest code as used and calls onRedeemed, with the normalised address,
 // in the same transaction. When onRedeemed fails, the code stays valid.
 func (s *Service) RedeemCode(ctx context.Context, emailInput, codeInput string, onRedeemed func(tx *gorm.DB, email string) error) error {
 	email, err := normalizeEmail(emailInput)

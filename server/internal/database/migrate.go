@@ -12,7 +12,7 @@ import (
 	"layby/migrations"
 )
 
-// Migrate applies the pending migrations. Concurrent calls take turns.
+// Migrate applies the pending migrations. Concurrent calls are serialised.
 func Migrate(ctx context.Context, db *gorm.DB) error {
 	provider, err := newMigrationProvider(db)
 	if err != nil {

@@ -1,6 +1,7 @@
 package syncstore_test
 
 import (
+	"net/http"
 	"os"
 	"path/filepath"
 	"strings"
@@ -79,7 +80,7 @@ func TestLargeRoutesAreSplitAcrossPages(t *testing.T) {
 	t.Parallel()
 	_, _, routes := startWithRoutes(t)
 	for range 4 {
-		routes.PushRecords(t, samplerecords.NewRoute(strings.Repeat("a", 700_000)))
+		routes.PushRecords(t, samplerecords.NewRoute(strings.Repeat("a", 80_000)))
 	}
 
 	page := routes.PullPage(t, "")
@@ -113,4 +114,18 @@ func TestCleanupFinishesAnInterruptedAccountDeletion(t *testing.T) {
 	server.RunCleanup(t)
 
 	assert.NoDirExists(t, server.GetAccountDirectory(phone))
+}
+
+func TestCleanupResetsRouteCursorsOnlyWhenABlobIsMissing(t *testing.T) {
+	t.Parallel()
+	server, phone, routes := startWithRoutes(t)
+	routes.PushRecords(t, samplerecords.NewRoute("ciphertext"))
+	cursor := routes.PullAll(t).Cursor
+	server.RunCleanup(t)
+	routes.SendPull(t, cursor).RequireStatus(t, http.StatusOK)
+
+	require.NoError(t, os.RemoveAll(server.GetAccountDirectory(phone)))
+	server.RunCleanup(t)
+
+	requireUnknownCursor(t, routes, cursor)
 }

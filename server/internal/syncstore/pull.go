@@ -8,11 +8,11 @@ import (
 	"gorm.io/gorm/clause"
 )
 
-const (
-	maxPageRecordCount = 1000
-	// A page ends with the record that reaches pageByteThreshold.
-	pageByteThreshold = 2 << 20
-)
+const maxPageRecordCount = 1000
+
+// A page ends with the record that reaches its threshold. Ciphertext does not compress, and a page
+// must arrive within the app's request timeout on a slow connection.
+var pageByteThresholds = map[Collection]int{Progress: 2 << 20, Routes: 256 << 10}
 
 // Page is the PullResult of openapi.yaml.
 type Page struct {
@@ -66,7 +66,7 @@ func (s *Store) readPage(tx *gorm.DB, scope Scope, startRevision int64) (records
 			records = append(records, record)
 		}
 		endRevision = row.Revision
-		if byteCount += row.ByteCount; byteCount >= pageByteThreshold {
+		if byteCount += row.ByteCount; byteCount >= pageByteThresholds[scope.Collection] {
 			break
 		}
 	}
