@@ -25,7 +25,7 @@ export function StepEditorScreen({ navigation, route }) {
       <StepForm
         heading={<AccentedText i18nKey="practice:editor.titles.edit" />}
         initialFields={step}
-        onSave={fields => dispatch(updateStep(step, fields))}
+        onSave={(fields, changedFields) => dispatch(updateStep(step, changedFields))}
         onSaved={navigation.goBack}
       />
     );

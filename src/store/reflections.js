@@ -34,7 +34,9 @@ function buildOutcomeEdits(state, driveSession, outcome) {
 export function addReflection(driveSession, reflection, draftId) {
   return async (dispatch, getState) => {
     const state = getState();
-    const data = { ...driveSession, ...reflection, reflectedAt: new Date().toISOString() };
+    // Another phone can add a note while the form is open.
+    const note = reflection.note || driveSession.note;
+    const data = { ...driveSession, ...reflection, note, reflectedAt: new Date().toISOString() };
     await dispatch(
       commitChanges({
         records: [
@@ -50,13 +52,14 @@ export function addReflection(driveSession, reflection, draftId) {
   };
 }
 
-export function updateReflection(driveSession, reflection) {
+export function updateReflection(driveSession, changedFields) {
+  const { outcome = driveSession.outcome } = changedFields;
   return (dispatch, getState) =>
     dispatch(
       commitChanges({
         records: [
-          { type: 'driveSession', id: driveSession.id, data: reflection },
-          ...buildOutcomeEdits(getState(), driveSession, reflection.outcome),
+          { type: 'driveSession', id: driveSession.id, data: changedFields },
+          ...buildOutcomeEdits(getState(), driveSession, outcome),
         ],
       }),
     );

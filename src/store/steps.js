@@ -31,14 +31,12 @@ export function addSmallerStep(fields) {
 }
 
 /** A step whose level changes goes to the end of its new level. */
-export function updateStep(step, fields) {
+export function updateStep(step, changedFields) {
   return (dispatch, getState) => {
-    const order =
-      fields.level === step.level
-        ? step.order
-        : getNextOrder(selectSteps(getState()), fields.level);
+    const { level = step.level } = changedFields;
+    const order = level === step.level ? step.order : getNextOrder(selectSteps(getState()), level);
     const updatedAt = new Date().toISOString();
-    return dispatch(saveRecord('step', step.id, { ...fields, order, updatedAt }));
+    return dispatch(saveRecord('step', step.id, { ...changedFields, order, updatedAt }));
   };
 }
 

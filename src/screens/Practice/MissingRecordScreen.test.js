@@ -1,13 +1,8 @@
-import { act, screen } from '@testing-library/react-native';
-import { createFakeServices } from '../../../dev/fakes';
-import { createFakeServer } from '../../../dev/fakeServer/createFakeServer';
+import { screen } from '@testing-library/react-native';
 import { createDriveRecord, createStepRecord } from '../../../dev/sampleData/practiceRecords';
-import { linkAccount } from '../../../dev/testing/accountActions';
 import { parkCar, startDrive } from '../../../dev/testing/driveActions';
-import { createSyncedDevice } from '../../../dev/testing/headlessDevice';
-import { renderOnboardedApp } from '../../../dev/testing/renderApp';
-import { advanceTime, openTab, pressButton } from '../../../dev/testing/userActions';
-import { deleteRecord } from '../../store/records';
+import { renderLinkedApp } from '../../../dev/testing/renderLinkedApp';
+import { pressButton } from '../../../dev/testing/userActions';
 
 const NOW = '2027-01-09T09:00:00.000Z';
 const step = createStepRecord();
@@ -18,41 +13,23 @@ beforeEach(() => {
 });
 
 describe('a deletion on another phone', () => {
-  let server;
-  let services;
-
-  beforeEach(async () => {
-    server = createFakeServer();
-    services = createFakeServices({ server });
-    await renderOnboardedApp({ services, records: [step, drive] });
-    await linkAccount(server);
-    await openTab('Home');
-  });
-
-  async function deleteOnOtherPhone({ type, id }) {
-    await act(async () => {
-      const otherPhone = await createSyncedDevice(server);
-      await otherPhone.dispatch(deleteRecord(type, id));
-      await otherPhone.runSync();
-    });
-    await advanceTime(2000);
-  }
-
   it.each([
     ['the step', /Next drive/, step, 'This step was deleted'],
     ['Drive mode', 'Start step', step, 'This step was deleted'],
     ['the reflection', /Add how your last drive felt/, drive, 'This drive was deleted'],
   ])('replaces %s with a notice', async (description, buttonName, record, expectedTitle) => {
+    const { applyRemoteEdit } = await renderLinkedApp([step, drive]);
     await pressButton(buttonName);
 
-    await deleteOnOtherPhone(record);
+    await applyRemoteEdit({ ...record, deleted: true });
 
     expect(screen.getByRole('heading', { name: expectedTitle })).toBeVisible();
   });
 
   it('still leads to Reflection when it removes the step being driven', async () => {
+    const { services, applyRemoteEdit } = await renderLinkedApp([step]);
     await startDrive();
-    await deleteOnOtherPhone(step);
+    await applyRemoteEdit({ ...step, deleted: true });
 
     await parkCar(services);
 

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import isEqual from 'fast-deep-equal';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
@@ -8,6 +9,7 @@ import { SaveButton } from '../../components/SaveButton';
 import { Screen } from '../../components/Screen/Screen';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { useDiscardGuard } from '../../components/Sheet/useDiscardGuard';
+import { pickChangedFields } from '../../domain/changedFields';
 import { useDateFormats } from '../../hooks/useDateFormats';
 import { selectIsOnlyCompletion, updateReflection } from '../../store/reflections';
 import { DeleteDriveButton } from './DeleteDriveButton';
@@ -23,12 +25,15 @@ export function EditReflectionForm({ driveSession }) {
   const navigation = useNavigation();
   const { formatDay } = useDateFormats();
   const isOnlyCompletion = useSelector(state => selectIsOnlyCompletion(state, driveSession));
-  const form = useReflectionForm(driveSession);
-  const [outcome, setOutcome] = useState(driveSession.outcome);
+  const [initialValues] = useState({
+    comfort: driveSession.comfort,
+    note: driveSession.note ?? '',
+    outcome: driveSession.outcome,
+  });
+  const form = useReflectionForm(initialValues);
+  const [outcome, setOutcome] = useState(initialValues.outcome);
   const { allowLeaving, discardSheet } = useDiscardGuard(
-    form.values.comfort !== driveSession.comfort ||
-      form.values.note !== (driveSession.note ?? '') ||
-      outcome !== driveSession.outcome,
+    !isEqual({ ...form.values, outcome }, initialValues),
   );
 
   function handleDone() {
@@ -39,7 +44,8 @@ export function EditReflectionForm({ driveSession }) {
   async function handleSave() {
     const reflection = form.submitForm();
     if (reflection) {
-      await dispatch(updateReflection(driveSession, { ...reflection, outcome }));
+      const changedFields = pickChangedFields({ ...reflection, outcome }, initialValues);
+      await dispatch(updateReflection(driveSession, changedFields));
       handleDone();
     }
   }

@@ -10,12 +10,14 @@ import { ScreenHeader } from '../../components/Screen/ScreenHeader';
 import { useDiscardGuard } from '../../components/Sheet/useDiscardGuard';
 import { SwitchRow } from '../../components/SwitchRow';
 import { TextField } from '../../components/TextField';
+import { pickChangedFields } from '../../domain/changedFields';
 import { isStepTitleValid, MIN_LEVEL } from '../../domain/ladder';
 import { MAX_TEXT_LENGTHS, normalizeLine } from '../../domain/text';
 import { SituationChips } from '../Practice/SituationChips';
 import { useOrderedSituations } from '../Practice/useOrderedSituations';
 import { LevelPicker } from './LevelPicker';
 
+/** `onSave` receives all fields, and then only those that the user changed. */
 export function StepForm({ heading, saveLabel, initialFields = {}, onSave, onSaved }) {
   const { t } = useTranslation('practice');
   const scrollRef = useRef(null);
@@ -41,7 +43,7 @@ export function StepForm({ heading, saveLabel, initialFields = {}, onSave, onSav
       scrollRef.current.scrollTo({ y: 0 });
       return;
     }
-    await onSave(fields);
+    await onSave(fields, pickChangedFields(fields, initialValues));
     allowLeaving();
     onSaved();
   }
