@@ -6,12 +6,15 @@ import { RouteOptionsScreen } from '../screens/RouteOptionsScreen';
 import { RoutePreviewScreen } from '../screens/RoutePreviewScreen';
 import { SavedRoutesScreen } from '../screens/SavedRoutesScreen';
 
+// The full-screen back swipe of iOS 26 would compete with dragging the map. The edge swipe remains.
+const MAP_SCREEN_OPTIONS = { fullScreenGestureEnabled: false };
+
 export const routeScreens = [
   { name: 'PlaceSearch', component: PlaceSearchScreen },
-  { name: 'RouteOptions', component: RouteOptionsScreen },
-  { name: 'RoutePreview', component: RoutePreviewScreen },
+  { name: 'RouteOptions', component: RouteOptionsScreen, options: MAP_SCREEN_OPTIONS },
+  { name: 'RoutePreview', component: RoutePreviewScreen, options: MAP_SCREEN_OPTIONS },
   { name: 'SavedRoutes', component: SavedRoutesScreen },
-  { name: 'PracticeRoutes', component: PracticeRoutesScreen },
+  { name: 'PracticeRoutes', component: PracticeRoutesScreen, options: MAP_SCREEN_OPTIONS },
   { name: 'AttachSavedRoute', component: AttachSavedRouteScreen },
   { name: 'AttachToStep', component: AttachToStepScreen },
 ];

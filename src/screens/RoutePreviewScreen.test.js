@@ -1,4 +1,4 @@
-import { act, fireEventAsync, screen } from '@testing-library/react-native';
+import { act, fireEventAsync, screen, within } from '@testing-library/react-native';
 import { createFakeServices } from '../../dev/fakes';
 import { BRIDGE_ROUTE, FIXED_PLACES, HIGHWAY_ROUTE } from '../../dev/fakeServer/fixedRoutes';
 import { createNoteRecord, createRouteRecord } from '../../dev/sampleData/sampleRoutes';
@@ -196,6 +196,14 @@ describe('the whole route', () => {
     await pressButton('Delete route');
 
     expect(screen.getByText('No saved routes yet')).toBeOnTheScreen();
+  });
+
+  it('disables the full-screen back swipe over the map', async () => {
+    await renderPreview();
+
+    const [nativeScreen] = screen.UNSAFE_getAllByProps({ fullScreenSwipeEnabled: false });
+
+    expect(within(nativeScreen).getByTestId('map', { hidden: true })).toBeOnTheScreen();
   });
 
   it('draws on a plain background without a Google Maps key', async () => {
