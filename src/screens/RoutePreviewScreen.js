@@ -1,4 +1,5 @@
 import { useSelector } from 'react-redux';
+import { useRecordSelector } from '../hooks/useRecordSelector';
 import { selectRouteById, selectStepById } from '../store/selectors';
 import { MissingRecordScreen } from './Practice/MissingRecordScreen';
 import { RoutePreview } from './RoutePreview/RoutePreview';
@@ -8,7 +9,7 @@ import { RoutePreview } from './RoutePreview/RoutePreview';
  * With `stepId`, it was opened from that step's practice routes.
  */
 export function RoutePreviewScreen({ route: { params } }) {
-  const route = useSelector(state => params.route ?? selectRouteById(state, params.routeId));
+  const route = useRecordSelector(state => params.route ?? selectRouteById(state, params.routeId));
   const step = useSelector(state => selectStepById(state, params.stepId));
 
   return route ? <RoutePreview route={route} step={step} /> : <MissingRecordScreen type="route" />;
