@@ -41,9 +41,9 @@ const manyRoutes = Array.from({ length: 8 }, (_, index) =>
 );
 const offlineOptions = { records, configureServices: ({ network }) => network.setOnline(false) };
 
-const press = name => page => getButton(page, name).first().click();
-const check = name => page => page.getByRole('checkbox', { name }).click();
-const select = name => page => page.getByRole('radio', { name }).click();
+const clickButton = name => page => getButton(page, name).first().click();
+const clickCheckbox = name => page => page.getByRole('checkbox', { name }).click();
+const clickRadio = name => page => page.getByRole('radio', { name }).click();
 const waitForText = text => page =>
   page.getByText(text).filter({ visible: true }).first().waitFor();
 const typeStart = text => page => typePlace(page, /^Start:/, text);
@@ -52,10 +52,10 @@ const refuseRequests = (pattern, json) => page =>
   page.route(pattern, route => route.fulfill({ status: 422, json }));
 
 const openOptions = [fillPlanner, compareRoutes];
-const openPreview = [...openOptions, press('Preview')];
-const openLongRoute = [openPlanner, press(/^To Grandma/)];
-const openMenu = [openPlanner, press(/^Options for To Grandma/)];
-const openLoops = [page => openStep(page, step.data.title), press(/^Find a practice route/)];
+const openPreview = [...openOptions, clickButton('Preview')];
+const openLongRoute = [openPlanner, clickButton(/^To Grandma/)];
+const openMenu = [openPlanner, clickButton(/^Options for To Grandma/)];
+const openLoops = [page => openStep(page, step.data.title), clickButton(/^Find a practice route/)];
 const chooseLoopStart = page => choosePlace(page, 'Choose a start', HOME);
 const selectLastOption = page => page.getByRole('radio').last().click();
 const fillEightStops = page => fillPlanner(page, { stops: EIGHT_STOPS });
@@ -73,11 +73,11 @@ export const screenStates = [
   defineState('planner-empty', [openPlanner], {}),
   defineState('planner-filled', [
     page => fillPlanner(page, { stops: ['Riverside Park'] }),
-    press('Hide this notice'),
+    clickButton('Hide this notice'),
   ]),
   defineState('planner-eight-stops', [fillEightStops]),
-  defineState('planner-offline-hint', [openPlanner, press('Compare routes')], offlineOptions),
-  defineState('planner-location-denied', [openPlanner, press('Use my current location')], {
+  defineState('planner-offline-hint', [openPlanner, clickButton('Compare routes')], offlineOptions),
+  defineState('planner-location-denied', [openPlanner, clickButton('Use my current location')], {
     configureServices({ location }) {
       location.setPermissionStatus('blocked');
       location.setPermissionRequestResult('blocked');
@@ -86,16 +86,16 @@ export const screenStates = [
   defineState('planner-searching', [
     fillPlanner,
     stallRequests('**/routes/search'),
-    press('Compare routes'),
+    clickButton('Compare routes'),
   ]),
   defineState('planner-outside-coverage', [
     fillPlanner,
     refuseRequests('**/routes/search', { code: 'outside_coverage', field: 'destination' }),
-    press('Compare routes'),
+    clickButton('Compare routes'),
     waitForText('map covers'),
   ]),
-  defineState('avoid-sheet', [openPlanner, check('Bridges'), press('More to avoid')]),
-  defineState('places-empty', [openPlanner, press(/^Start:/), waitForText('a place in')]),
+  defineState('avoid-sheet', [openPlanner, clickCheckbox('Bridges'), clickButton('More to avoid')]),
+  defineState('places-empty', [openPlanner, clickButton(/^Start:/), waitForText('a place in')]),
   defineState('places-suggestions', [
     openPlanner,
     typeStart('mill'),
@@ -115,8 +115,8 @@ export const screenStates = [
   defineState('options', [openOptions]),
   defineState('options-unavoidable', [
     fillPlanner,
-    check('Highways'),
-    check('Bridges'),
+    clickCheckbox('Highways'),
+    clickCheckbox('Bridges'),
     compareRoutes,
   ]),
   defineState('options-street-only', [
@@ -125,36 +125,44 @@ export const screenStates = [
     page => page.keyboard.press('Enter'),
     compareRoutes,
   ]),
-  defineState('options-save', [openOptions, press('Save')]),
-  defineState('hand-off', [openOptions, selectLastOption, press('Open in navigator')]),
+  defineState('options-save', [openOptions, clickButton('Save')]),
+  defineState('hand-off', [openOptions, selectLastOption, clickButton('Open in navigator')]),
   defineState('hand-off-overflow', [
     fillEightStops,
-    check('Bridges'),
+    clickCheckbox('Bridges'),
     compareRoutes,
     selectLastOption,
-    press('Open in navigator'),
+    clickButton('Open in navigator'),
   ]),
   defineState('preview', [openPreview]),
-  defineState('preview-row', [openPreview, press(/^\d+\smin.*bridge/i)]),
-  defineState('preview-offline', [openLongRoute, press(/Your note/)], offlineOptions),
+  defineState('preview-row', [openPreview, clickButton(/^\d+\smin.*bridge/i)]),
+  defineState('preview-offline', [openLongRoute, clickButton(/Your note/)], offlineOptions),
   defineState(
     'preview-note',
-    [openLongRoute, press(/Your note/), press('Edit note')],
+    [openLongRoute, clickButton(/Your note/), clickButton('Edit note')],
     offlineOptions,
   ),
-  defineState('saved', [openPlanner, press('See all')], { records: [...records, ...manyRoutes] }),
+  defineState('saved', [openPlanner, clickButton('See all')], {
+    records: [...records, ...manyRoutes],
+  }),
   defineState('saved-menu', [openMenu]),
-  defineState('saved-delete', [openMenu, press('Delete')]),
+  defineState('saved-delete', [openMenu, clickButton('Delete')]),
   defineState(
     'saved-empty',
-    [openPlanner, press('See all'), press(/^Options for/), press('Delete'), press('Delete route')],
+    [
+      openPlanner,
+      clickButton('See all'),
+      clickButton(/^Options for/),
+      clickButton('Delete'),
+      clickButton('Delete route'),
+    ],
     { records: [longRoute] },
   ),
   defineState('loops-start', [openLoops]),
   defineState('loops-searching', [openLoops, stallRequests('**/routes/practice'), chooseLoopStart]),
   defineState('loops-found', [
     openLoops,
-    select('20 min'),
+    clickRadio('20 min'),
     chooseLoopStart,
     waitForText('Use for this step'),
   ]),
@@ -166,18 +174,18 @@ export const screenStates = [
   ]),
   defineState('loops-one-feature', [
     openPreview,
-    press(/^\d+\smin.*Merge/),
-    press('Practise this one'),
+    clickButton(/^\d+\smin.*Merge/),
+    clickButton('Practise this one'),
     waitForText('Open in navigator'),
   ]),
   defineState('step-attached', [page => openStep(page, otherStep.data.title)]),
   defineState('step-move-route', [
     page => openStep(page, step.data.title),
-    press('Attach a saved route'),
-    press(/^To Grandma/),
+    clickButton('Attach a saved route'),
+    clickButton(/^To Grandma/),
   ]),
-  defineState('step-choice', [openLongRoute, press(/^Use for another step/)]),
-  defineState('step-choice-empty', [openLongRoute, press(/^Use for a practice step/)], {
+  defineState('step-choice', [openLongRoute, clickButton(/^Use for another step/)]),
+  defineState('step-choice-empty', [openLongRoute, clickButton(/^Use for a practice step/)], {
     records: [longRoute],
   }),
 ];

@@ -2,11 +2,11 @@ import Lock from 'lucide-react-native/icons/lock';
 import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useDispatch, useSelector } from 'react-redux';
+import { useSelector } from 'react-redux';
 import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
 import { IconButton } from '../../components/IconButton';
-import { useToast } from '../../components/ToastHost';
+import { useAutoSave } from '../../hooks/useAutoSave';
 import { updateDeviceState } from '../../store/records';
 import { selectDeviceState } from '../../store/selectors';
 import { createStylesHook } from '../../theme';
@@ -15,14 +15,11 @@ import { createStylesHook } from '../../theme';
 export function PrivacyNotice() {
   const { t } = useTranslation('routes');
   const styles = useStyles();
-  const dispatch = useDispatch();
-  const showToast = useToast();
+  const saveChange = useAutoSave();
   const isDismissed = useSelector(state => selectDeviceState(state).isSearchNoticeDismissed);
 
   function handleDismiss() {
-    dispatch(updateDeviceState({ isSearchNoticeDismissed: true })).catch(() =>
-      showToast(t('common:errors.saveFailed')),
-    );
+    saveChange(updateDeviceState({ isSearchNoticeDismissed: true }));
   }
 
   if (isDismissed) {
