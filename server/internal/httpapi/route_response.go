@@ -84,12 +84,13 @@ func toAPIFeature(feature routing.Feature) api.RouteFeature {
 }
 
 func encodePolyline(line orb.LineString) string {
-	latLngs, coordinates := make([][2]float64, len(line)), make([][]float64, len(line))
-	for index, point := range line {
-		latLngs[index] = [2]float64{point.Lat(), point.Lon()}
-		coordinates[index] = latLngs[index][:]
+	coordinates := make([]float64, 0, 2*len(line))
+	for _, point := range line {
+		coordinates = append(coordinates, point.Lat(), point.Lon())
 	}
-	return string(polyline.EncodeCoords(coordinates))
+	// The only error is a coordinate count that is not a multiple of Dim.
+	encoded, _ := polyline.Codec{Dim: 2, Scale: 1e5}.EncodeFlatCoords(make([]byte, 0, 2*len(coordinates)), coordinates)
+	return string(encoded)
 }
 
 // mapSlice never returns nil, which JSON would encode as null.

@@ -10,13 +10,15 @@ import (
 const (
 	// minDistinctShare is the part of an alternative's length that must lie off each other route.
 	minDistinctShare = 0.22
-	// A third route that is slower than this, relative to the best, is not worth a wider search.
+	// A route that is slower than the best by more than these is not worth a wider search.
+	maxSecondRouteDelay  = 15 * 60 * roadgraph.Second
+	maxThirdRouteDelay   = 2 * 60 * roadgraph.Second
 	maxThirdRouteStretch = 1.15
 )
 
 // stretchBands are the limits, relative to the best duration, to which the search for alternatives
 // widens in turn. Its work grows steeply with the limit, and most requests end in the first bands.
-var stretchBands = []float64{1.015, 1.03, 1.05, 1.075, 1.1, 1.125, 1.15, 1.2, 1.3, 1.5}
+var stretchBands = []float64{1.005, 1.015, 1.03, 1.05, 1.075, 1.1, 1.125, 1.15, 1.2, 1.3, 1.5}
 
 // tripSelection collects trips that differ enough from one another. The first is the best trip.
 type tripSelection struct {
@@ -71,10 +73,11 @@ func (selection *tripSelection) addLegVariations(base trip, legIndex int, platea
 	// A short leg can add little distinct length, so its bands are narrower in proportion.
 	legShare := float64(base[legIndex].cost.Duration()) / float64(base.getCost().Duration())
 	for _, stretch := range stretchBands {
-		if len(selection.trips) == maxRouteCount || len(selection.trips) > 1 && stretch > maxThirdRouteStretch {
+		limit := base[legIndex].cost.scaleDuration(1 + (stretch-1)*legShare)
+		if !selection.isOpenTo(stretch, (limit - base[legIndex].cost).Duration()) {
 			break
 		}
-		plateaus.visitNextBand(base[legIndex].cost.scaleDuration(1+(stretch-1)*legShare), func(alternative leg) bool {
+		plateaus.visitNextBand(limit, func(alternative leg) bool {
 			candidate := slices.Clone(base)
 			candidate[legIndex] = alternative
 			share := selection.getDistinctShare(candidate)
@@ -87,6 +90,14 @@ func (selection *tripSelection) addLegVariations(base trip, legIndex int, platea
 		})
 	}
 	return nearest
+}
+
+// isOpenTo reports whether the selection would still take a trip that is this much slower than the best.
+func (selection *tripSelection) isOpenTo(stretch float64, delay roadgraph.Duration) bool {
+	if len(selection.trips) == 1 {
+		return delay <= maxSecondRouteDelay
+	}
+	return len(selection.trips) < maxRouteCount && stretch <= maxThirdRouteStretch && delay <= maxThirdRouteDelay
 }
 
 func (selection *tripSelection) add(legs trip) {
