@@ -1,6 +1,6 @@
 import { useSelector } from 'react-redux';
 import { selectStepById } from '../store/selectors';
-import { MissingRecordScreen } from './Practice/MissingRecordScreen';
+import { MissingRecordScreen } from './MissingRecordScreen';
 import { SavedRouteCard } from './Routes/SavedRouteCard';
 import { useAttachRoute } from './Routes/useAttachRoute';
 import { SavedRouteList } from './SavedRoutes/SavedRouteList';

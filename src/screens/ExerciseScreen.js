@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { ThemeProvider } from '../theme';
 import { ExercisePlayer } from './Exercise/ExercisePlayer';
-import { useMotionLockEffect } from './MotionLock/useMotionLockEffect';
+import { useMotionLockEffect } from '../hooks/useMotionLockEffect';
 
 /** The player is dark in both themes. Each run is a new exercise session. */
 export function ExerciseScreen({ navigation, route }) {

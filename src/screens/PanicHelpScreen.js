@@ -12,7 +12,7 @@ import { Screen } from '../components/Screen/Screen';
 import { ScreenHeader } from '../components/Screen/ScreenHeader';
 import { createStylesHook } from '../theme';
 import { useSupportActions } from './Drive/useSupportActions';
-import { InfoCard } from './Practice/InfoCard';
+import { InfoCard } from '../components/InfoCard';
 
 const INSTRUCTION_KEYS = ['lane', 'breath', 'signal', 'exit'];
 const NOTES = [

@@ -19,7 +19,7 @@ import { useAutoSave } from '../hooks/useAutoSave';
 import { updateDeviceState } from '../store/records';
 import { selectDeviceState, selectStepById } from '../store/selectors';
 import { createStylesHook } from '../theme';
-import { MissingRecordScreen } from './Practice/MissingRecordScreen';
+import { MissingRecordScreen } from './MissingRecordScreen';
 import { ShareTextButton } from './Summary/ShareTextButton';
 
 const ICONS_BY_REQUEST = {

@@ -1,7 +1,7 @@
 import { useSelector } from 'react-redux';
 import { getPracticeSituation } from '../domain/routeFeatures';
 import { selectStepById } from '../store/selectors';
-import { MissingRecordScreen } from './Practice/MissingRecordScreen';
+import { MissingRecordScreen } from './MissingRecordScreen';
 import { LoopSearch } from './PracticeRoutes/LoopSearch';
 
 /** Finds loops for the step `stepId`, or through `targetFeature` of a previewed route. */

@@ -17,7 +17,7 @@ import { ListGroup } from '../components/ListGroup';
 import { Screen } from '../components/Screen/Screen';
 import { ScreenHeader } from '../components/Screen/ScreenHeader';
 import { SectionHeader } from '../components/SectionHeader';
-import { InfoCard } from './Practice/InfoCard';
+import { InfoCard } from '../components/InfoCard';
 import { LinkRow } from './Settings/LinkRow';
 import { MailRow } from './Settings/MailRow';
 

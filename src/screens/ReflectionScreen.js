@@ -4,7 +4,7 @@ import { createDriveSession } from '../domain/driveSession';
 import { isReflected } from '../domain/reflections';
 import { useRecordSelector } from '../hooks/useRecordSelector';
 import { selectDriveSessionById, selectStepById } from '../store/selectors';
-import { MissingRecordScreen } from './Practice/MissingRecordScreen';
+import { MissingRecordScreen } from './MissingRecordScreen';
 import { EditReflectionForm } from './Reflection/EditReflectionForm';
 import { NewReflectionForm } from './Reflection/NewReflectionForm';
 

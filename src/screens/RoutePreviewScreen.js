@@ -1,7 +1,7 @@
 import { useSelector } from 'react-redux';
 import { useRecordSelector } from '../hooks/useRecordSelector';
 import { selectRouteById, selectStepById } from '../store/selectors';
-import { MissingRecordScreen } from './Practice/MissingRecordScreen';
+import { MissingRecordScreen } from './MissingRecordScreen';
 import { RoutePreview } from './RoutePreview/RoutePreview';
 
 /**

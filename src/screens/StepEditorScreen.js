@@ -4,7 +4,7 @@ import { AccentedText } from '../components/AccentedText';
 import { returnToHome } from '../navigation/practiceActions';
 import { selectStepById } from '../store/selectors';
 import { addSmallerStep, addStep, updateStep } from '../store/steps';
-import { MissingRecordScreen } from './Practice/MissingRecordScreen';
+import { MissingRecordScreen } from './MissingRecordScreen';
 import { StepForm } from './StepEditor/StepForm';
 
 /**

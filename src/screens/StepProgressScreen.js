@@ -8,7 +8,7 @@ import { SectionHeader } from '../components/SectionHeader';
 import { isReflected } from '../domain/reflections';
 import { selectLadderStepById } from '../store/ladderSelectors';
 import { selectDriveSessions } from '../store/selectors';
-import { MissingRecordScreen } from './Practice/MissingRecordScreen';
+import { MissingRecordScreen } from './MissingRecordScreen';
 import { StepSummary } from './Practice/StepSummary';
 import { ComfortCard } from './Progress/ComfortCard';
 import { HistoryScreen } from './Progress/HistoryScreen';

@@ -5,7 +5,7 @@ import { Button } from '../components/Button';
 import { Tag } from '../components/Tag';
 import { useRecordSelector } from '../hooks/useRecordSelector';
 import { selectLadderStepById } from '../store/ladderSelectors';
-import { MissingRecordScreen } from './Practice/MissingRecordScreen';
+import { MissingRecordScreen } from './MissingRecordScreen';
 import { LastReflectionCard } from './Step/LastReflectionCard';
 import { StepActions } from './Step/StepActions';
 import { StepHeroScreen } from './Step/StepHeroScreen';

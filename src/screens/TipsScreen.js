@@ -4,7 +4,7 @@ import { AccentedText } from '../components/AccentedText';
 import { AppText } from '../components/AppText';
 import { TIPS } from '../content/tips';
 import { MIN_LEVEL } from '../domain/ladder';
-import { InfoCard } from './Practice/InfoCard';
+import { InfoCard } from '../components/InfoCard';
 import { SituationBrowser } from './Practice/SituationBrowser';
 
 export function TipsScreen({ route }) {

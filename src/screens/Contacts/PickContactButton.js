@@ -10,7 +10,7 @@ import { ListRow } from '../../components/ListRow';
 import { Sheet } from '../../components/Sheet/Sheet';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useServices } from '../../services/ServicesContext';
-import { usePermissionAction } from '../Settings/usePermissionAction';
+import { usePermissionAction } from '../../hooks/usePermissionAction';
 
 /** Opens the phone's contact picker, and calls `onPick` with `{name, number}`. */
 export function PickContactButton({ onPick }) {

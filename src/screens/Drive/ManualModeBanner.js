@@ -4,7 +4,7 @@ import { useSelector } from 'react-redux';
 import { Banner } from '../../components/Banner';
 import { useLocationPermission } from '../../hooks/useLocationPermission';
 import { selectIsManualMode } from '../../store/locationSlice';
-import { usePermissionAction } from '../Settings/usePermissionAction';
+import { usePermissionAction } from '../../hooks/usePermissionAction';
 
 /** Explains why Drive mode cannot measure speed, and offers the way to change that. */
 export function ManualModeBanner() {

@@ -9,7 +9,7 @@ import Animated, {
 import { getBreathExpansion } from '../../domain/breathing';
 import { useTheme } from '../../theme';
 import { exerciseColors } from '../../theme/colors';
-import { ProgressRing } from '../Practice/ProgressRing';
+import { ProgressRing } from '../../components/ProgressRing';
 import { BreathingOrb } from './BreathingOrb';
 
 const MAX_SIZE = 308;

@@ -18,7 +18,7 @@ import { dismissFollowUp } from '../../store/followUp';
 import { selectStepReflections } from '../../store/ladderSelectors';
 import { selectStepById } from '../../store/selectors';
 import { createStylesHook, useTheme } from '../../theme';
-import { ProgressRing } from '../Practice/ProgressRing';
+import { ProgressRing } from '../../components/ProgressRing';
 import { useRingFill } from '../Practice/useRingFill';
 import { SmallerStepSheet } from '../Step/SmallerStepSheet';
 

@@ -7,7 +7,7 @@ import { useSelector } from 'react-redux';
 import { AppText } from '../../components/AppText';
 import { createStepFromTemplate, getStepAdvice } from '../../domain/suggestions';
 import { selectStepReflections, selectSuggestedTemplates } from '../../store/ladderSelectors';
-import { InfoCard } from '../Practice/InfoCard';
+import { InfoCard } from '../../components/InfoCard';
 import { SmallerStepSheet } from '../Step/SmallerStepSheet';
 
 /** The next-drive suggestion. A higher planned step is listed without being suggested. */

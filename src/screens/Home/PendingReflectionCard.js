@@ -5,7 +5,7 @@ import { useSelector } from 'react-redux';
 import { AppText } from '../../components/AppText';
 import { isReflectionPending } from '../../domain/reflections';
 import { selectDriveSessions } from '../../store/selectors';
-import { InfoCard } from '../Practice/InfoCard';
+import { InfoCard } from '../../components/InfoCard';
 
 /** Offers the skipped reflection on the latest drive. */
 export function PendingReflectionCard({ now }) {

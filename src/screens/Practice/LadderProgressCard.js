@@ -6,7 +6,7 @@ import { Card } from '../../components/Card';
 import { selectLadderProgress } from '../../store/ladderSelectors';
 import { selectProfile } from '../../store/selectors';
 import { createStylesHook, useTheme } from '../../theme';
-import { ProgressRing } from './ProgressRing';
+import { ProgressRing } from '../../components/ProgressRing';
 import { useRingFill } from './useRingFill';
 
 const MAX_HEADING_FRACTION_LENGTH = 4;

@@ -3,7 +3,7 @@ import Wind from 'lucide-react-native/icons/wind';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/AppText';
 import { ListScreen } from '../../components/Screen/ListScreen';
-import { InfoCard } from '../Practice/InfoCard';
+import { InfoCard } from '../../components/InfoCard';
 import { DriveCard } from './DriveCard';
 import { ExerciseCard } from './ExerciseCard';
 

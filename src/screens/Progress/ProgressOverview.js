@@ -17,7 +17,7 @@ import {
   selectSteps,
 } from '../../store/selectors';
 import { createStylesHook } from '../../theme';
-import { InfoCard } from '../Practice/InfoCard';
+import { InfoCard } from '../../components/InfoCard';
 import { LadderProgressCard } from '../Practice/LadderProgressCard';
 import { ComfortCard } from './ComfortCard';
 import { preventLineBreaks } from './dateText';

@@ -6,7 +6,7 @@ import { WrapRow } from '../../components/WrapRow';
 import { resumeDriveSession } from '../../store/driveSessions';
 import { selectIsDriveSessionOpen } from '../../store/driveSlice';
 import { useSupportActions } from '../Drive/useSupportActions';
-import { useMotionLockEffect } from '../MotionLock/useMotionLockEffect';
+import { useMotionLockEffect } from '../../hooks/useMotionLockEffect';
 import { usePairLayout } from './usePairLayout';
 
 const MIN_WIDTH_FOR_ICONS = 360;

@@ -12,7 +12,7 @@ import { updateProfile } from '../../store/records';
 import { selectHasSchedulingFailed } from '../../store/reminderSlice';
 import { selectProfile } from '../../store/selectors';
 import { createStylesHook } from '../../theme';
-import { usePermissionAction } from '../Settings/usePermissionAction';
+import { usePermissionAction } from '../../hooks/usePermissionAction';
 import { formatReminderDays } from './reminderText';
 
 /** Switches reminders on and off, and explains whatever prevents their delivery. */

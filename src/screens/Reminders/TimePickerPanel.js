@@ -1,6 +1,6 @@
 import { useServices } from '../../services/ServicesContext';
 import { useTheme } from '../../theme';
-import { useMotionLockEffect } from '../MotionLock/useMotionLockEffect';
+import { useMotionLockEffect } from '../../hooks/useMotionLockEffect';
 
 /** The platform's time picker. It closes on motion, since Android's dialog would cover the lock. */
 export function TimePickerPanel({ label, value, onChange, onClose }) {

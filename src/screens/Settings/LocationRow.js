@@ -5,7 +5,7 @@ import { useSelector } from 'react-redux';
 import { ListRow } from '../../components/ListRow';
 import { useLocationPermission } from '../../hooks/useLocationPermission';
 import { selectIsManualMode } from '../../store/locationSlice';
-import { usePermissionAction } from './usePermissionAction';
+import { usePermissionAction } from '../../hooks/usePermissionAction';
 
 export function LocationRow() {
   const { t } = useTranslation('settings');

@@ -4,7 +4,7 @@ import { useSelector } from 'react-redux';
 import { AppText } from '../../components/AppText';
 import { useDateFormats } from '../../hooks/useDateFormats';
 import { selectStepReflections } from '../../store/ladderSelectors';
-import { InfoCard } from '../Practice/InfoCard';
+import { InfoCard } from '../../components/InfoCard';
 
 /** The latest note that the user wrote about a step. */
 export function LastReflectionCard({ stepId }) {

@@ -7,7 +7,7 @@ import { TIPS } from '../../content/tips';
 import { pickTip } from '../../domain/tips';
 import { useNow } from '../../hooks/useNow';
 import { selectSituations } from '../../store/ladderSelectors';
-import { InfoCard } from '../Practice/InfoCard';
+import { InfoCard } from '../../components/InfoCard';
 
 /** Today's tip for `step`, or for the user's situations. `rotationOffset` picks another of them. */
 export function TipCard({ step, rotationOffset = 0, onOpen }) {

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../components/Button';
-import { EmptyState } from '../../components/EmptyState';
-import { Screen } from '../../components/Screen/Screen';
+import { Button } from '../components/Button';
+import { EmptyState } from '../components/EmptyState';
+import { Screen } from '../components/Screen/Screen';
 
 /** Replaces a screen whose record was deleted while it was open. `type` is step, driveSession or route. */
 export function MissingRecordScreen({ type }) {

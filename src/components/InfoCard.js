@@ -1,10 +1,10 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { View } from 'react-native';
-import { AppText } from '../../components/AppText';
-import { Card } from '../../components/Card';
-import { Icon } from '../../components/Icon';
-import { IconBadge } from '../../components/IconBadge';
-import { createStylesHook, useTheme } from '../../theme';
+import { AppText } from './AppText';
+import { Card } from './Card';
+import { Icon } from './Icon';
+import { IconBadge } from './IconBadge';
+import { createStylesHook, useTheme } from '../theme';
 
 /** A card with an icon, a small `label` and text; a button when it has `onPress`. */
 export function InfoCard({ icon, tone, label, children, ...cardProps }) {

@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
-import { createDriveRecord, createStepRecord } from '../../../dev/sampleData/practiceRecords';
-import { parkCar, startDrive } from '../../../dev/testing/driveActions';
-import { renderLinkedApp } from '../../../dev/testing/renderLinkedApp';
-import { pressButton } from '../../../dev/testing/userActions';
+import { createDriveRecord, createStepRecord } from '../../dev/sampleData/practiceRecords';
+import { parkCar, startDrive } from '../../dev/testing/driveActions';
+import { renderLinkedApp } from '../../dev/testing/renderLinkedApp';
+import { pressButton } from '../../dev/testing/userActions';
 
 const NOW = '2027-01-09T09:00:00.000Z';
 const step = createStepRecord();

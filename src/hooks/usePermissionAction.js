@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { useToast } from '../../components/ToastHost';
-import { useServices } from '../../services/ServicesContext';
+import { useToast } from '../components/ToastHost';
+import { useServices } from '../services/ServicesContext';
 
 /** `changePermission` shows the system prompt while that is possible, and system settings otherwise. */
 export function usePermissionAction({ status, requestPermission }) {

@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent } from 'react';
 import { useSelector } from 'react-redux';
-import { selectIsMotionLocked } from '../../store/driveSlice';
+import { selectIsMotionLocked } from '../store/driveSlice';
 
 /** Calls onLock each time the motion lock engages. */
 export function useMotionLockEffect(onLock) {
