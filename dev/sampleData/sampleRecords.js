@@ -51,7 +51,7 @@ export const SAMPLE_ROUTE = {
   },
 };
 
-const SAMPLE_MAP_NOTE = {
+export const SAMPLE_MAP_NOTE = {
   type: 'mapNote',
   id: '44444444-4444-4444-8444-444444444444',
   data: {
