@@ -11,7 +11,7 @@ import { RenderFailureScreen } from './screens/FailureScreen';
 import { MotionLock } from './screens/MotionLock/MotionLock';
 import { ReminderLifecycle } from './screens/Settings/ReminderLifecycle';
 import { useServices } from './services/ServicesContext';
-import { selectDeviceState } from './store/selectors';
+import { selectThemePreference } from './store/selectors';
 import { ThemeProvider } from './theme';
 
 // A failed request shows its message at once, with a button to try again.
@@ -30,7 +30,7 @@ function createQueryClient() {
 export function AppShell() {
   const { display } = useServices();
   const [queryClient] = useState(createQueryClient);
-  const themePreference = useSelector(state => selectDeviceState(state).theme ?? 'system');
+  const themePreference = useSelector(selectThemePreference);
 
   useEffect(() => {
     display.setColorScheme(themePreference);

@@ -41,3 +41,5 @@ export const selectRouteById = createByIdSelector(selectRoutes);
 export const selectContactById = createByIdSelector(selectContacts);
 
 export const selectDeviceState = state => state.deviceState;
+
+export const selectThemePreference = state => selectDeviceState(state).theme ?? 'system';

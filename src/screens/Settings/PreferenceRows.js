@@ -8,7 +8,7 @@ import { SwitchRow } from '../../components/SwitchRow';
 import { useAutoSave } from '../../hooks/useAutoSave';
 import { useUnitFormats } from '../../hooks/useUnitFormats';
 import { updateDeviceState, updateProfile } from '../../store/records';
-import { selectDeviceState, selectProfile } from '../../store/selectors';
+import { selectThemePreference, selectProfile } from '../../store/selectors';
 import { ChoiceRow } from './ChoiceRow';
 import { LocationRow } from './LocationRow';
 
@@ -20,7 +20,7 @@ export function PreferenceRows() {
   const saveChange = useAutoSave();
   const { unitSystem } = useUnitFormats();
   const { distanceUnit, hapticsOn } = useSelector(selectProfile);
-  const theme = useSelector(state => selectDeviceState(state).theme ?? 'system');
+  const theme = useSelector(selectThemePreference);
 
   return (
     <ListGroup>
