@@ -3,20 +3,29 @@ import Route from 'lucide-react-native/icons/route';
 import Settings2 from 'lucide-react-native/icons/settings-2';
 import Sprout from 'lucide-react-native/icons/sprout';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { AppText } from '../components/AppText';
 import { Icon } from '../components/Icon';
 import { Touchable } from '../components/Touchable';
 import { createStylesHook } from '../theme';
 
 const TAB_ICONS = { Home: House, Practice: Sprout, Routes: Route, Settings: Settings2 };
+// VoiceOver announces tabs only inside a view with the tabbar trait, which role cannot express.
+const TAB_BAR_ROLE = Platform.select({
+  ios: { accessibilityRole: 'tabbar' },
+  default: { role: 'tablist' },
+});
 
 export function TabBar({ state, navigation, insets }) {
   const { t } = useTranslation();
   const styles = useStyles();
 
   return (
-    <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+    <View
+      {...TAB_BAR_ROLE}
+      collapsable={false}
+      style={[styles.bar, { paddingBottom: insets.bottom }]}
+    >
       {state.routes.map(({ key, name }, index) => {
         const isSelected = index === state.index;
         const color = isSelected ? 'onInverseSurface' : 'onInverseSurfaceSecondary';
