@@ -7,6 +7,8 @@ import { FocusedStatusBar } from './FocusedStatusBar';
 import { ScreenFrame } from './ScreenFrame';
 import { ScrollBody } from './ScrollBody';
 
+const MAX_HERO_HEIGHT = 320;
+
 /**
  * A screen whose content overlaps the landscape of `situation`. `heroContent` is
  * drawn on the sky; `heroRatio` is the landscape's share of the window height.
@@ -16,7 +18,10 @@ export function HeroScreen({ situation, heroRatio = 0.27, heroContent, footer, c
   const { radii } = useTheme();
   const insets = useSafeAreaInsets();
   const period = useLandscapePeriod(situation);
-  const heroHeight = Math.round(useWindowDimensions().height * heroRatio);
+  const heroHeight = Math.min(
+    Math.round(useWindowDimensions().height * heroRatio),
+    MAX_HERO_HEIGHT,
+  );
 
   return (
     <ScreenFrame

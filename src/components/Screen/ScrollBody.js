@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useTheme } from '../../theme';
 import { useScreenStyles } from './useScreenStyles';
@@ -9,13 +10,20 @@ import { useScreenStyles } from './useScreenStyles';
 export function ScrollBody({ footer, contentStyle, children, ...scrollProps }) {
   const styles = useScreenStyles();
   const { isLargeText } = useTheme();
-  const footerView = footer ? <View style={styles.footer}>{footer}</View> : null;
+  const [contentHeight, setContentHeight] = useState(0);
+  const [viewportHeight, setViewportHeight] = useState(Infinity);
+  const hasDivider = !isLargeText && contentHeight > Math.ceil(viewportHeight);
+  const footerView = footer ? (
+    <View style={[styles.footer, hasDivider && styles.dividedFooter]}>{footer}</View>
+  ) : null;
 
   return (
     <>
       <ScrollView
         contentContainerStyle={styles.scrollContainer}
         keyboardShouldPersistTaps="handled"
+        onContentSizeChange={(_, height) => setContentHeight(height)}
+        onLayout={event => setViewportHeight(event.nativeEvent.layout.height)}
         {...scrollProps}
       >
         <View style={[styles.content, contentStyle]}>{children}</View>

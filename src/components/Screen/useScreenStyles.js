@@ -1,7 +1,7 @@
 import { createStylesHook } from '../../theme';
 
 /** The padding and rhythm that all kinds of screen share. */
-export const useScreenStyles = createStylesHook(({ sizes, spacing }) => ({
+export const useScreenStyles = createStylesHook(({ colors, sizes, spacing }) => ({
   scrollContainer: { flexGrow: 1 },
   content: {
     flexGrow: 1,
@@ -15,4 +15,5 @@ export const useScreenStyles = createStylesHook(({ sizes, spacing }) => ({
     paddingHorizontal: sizes.screenPadding,
     paddingVertical: spacing.xs,
   },
+  dividedFooter: { boxShadow: `0px -1px 0px ${colors.border}` },
 }));
