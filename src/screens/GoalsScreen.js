@@ -32,8 +32,9 @@ function GoalsForm({ progress, saveLabel, onSaved }) {
   const { t } = useTranslation('onboarding');
   const dispatch = useDispatch();
   const savedGoals = useSelector(selectProfile).goals;
-  const [inputs, setInputs] = useState(savedGoals.length > 0 ? savedGoals : ['']);
+  const [editedInputs, setEditedInputs] = useState(null);
   const [isSubmitted, setIsSubmitted] = useState(false);
+  const inputs = editedInputs ?? (savedGoals.length > 0 ? savedGoals : ['']);
   const goals = normalizeGoals(inputs);
   const { allowLeaving, discardSheet } = useDiscardGuard(
     goals.join('\n') !== savedGoals.join('\n'),
@@ -58,7 +59,7 @@ function GoalsForm({ progress, saveLabel, onSaved }) {
       <GoalFields
         inputs={inputs}
         hint={isSubmitted && goals.length === 0 ? t('goals.emptyHint') : null}
-        onChange={setInputs}
+        onChange={setEditedInputs}
       />
       {discardSheet}
     </Screen>

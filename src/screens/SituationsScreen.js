@@ -30,8 +30,10 @@ export function EditSituationsScreen({ navigation }) {
 function SituationsForm({ progress, saveLabel, onSaved }) {
   const { t } = useTranslation('onboarding');
   const dispatch = useDispatch();
-  const [situations, setSituations] = useState(useSelector(selectProfile).situations);
+  const savedSituations = useSelector(selectProfile).situations;
+  const [editedSituations, setEditedSituations] = useState(null);
   const [isSubmitted, setIsSubmitted] = useState(false);
+  const situations = editedSituations ?? savedSituations;
   const isEmpty = situations.length === 0;
 
   async function handleSave() {
@@ -56,7 +58,7 @@ function SituationsForm({ progress, saveLabel, onSaved }) {
         title={<AccentedText i18nKey="onboarding:situations.title" />}
         subtitle={t('situations.subtitle')}
       />
-      <SituationPicker value={situations} onChange={setSituations} />
+      <SituationPicker value={situations} onChange={setEditedSituations} />
     </Screen>
   );
 }
