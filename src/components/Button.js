@@ -59,7 +59,7 @@ const useStyles = createStylesHook(({ colors, shadows, sizes, spacing }) => ({
     borderRadius: sizes.buttonHeight / 2,
   },
   primary: { backgroundColor: colors.accent, boxShadow: shadows.button },
-  secondary: { backgroundColor: colors.surface, borderWidth: 1, borderColor: colors.border },
+  secondary: { backgroundColor: colors.surface, borderWidth: 1, borderColor: colors.buttonBorder },
   danger: { backgroundColor: colors.dangerSurface },
   link: { minHeight: sizes.minTouchTarget },
   label: { flexShrink: 1 },

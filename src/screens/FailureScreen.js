@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { AppText } from '../components/AppText';
 import { Button } from '../components/Button';
 import { EmptyState } from '../components/EmptyState';
@@ -16,7 +15,7 @@ export function FailureScreen({ cause, onRetry }) {
 
   return (
     <Screen
-      contentStyle={styles.centered}
+      isCentered
       footer={
         <>
           <AppText selectable variant="caption" color="textSecondary" align="center">
@@ -34,7 +33,3 @@ export function FailureScreen({ cause, onRetry }) {
 export function RenderFailureScreen({ resetErrorBoundary }) {
   return <FailureScreen cause="render" onRetry={resetErrorBoundary} />;
 }
-
-const styles = StyleSheet.create({
-  centered: { justifyContent: 'center' },
-});

@@ -10,7 +10,10 @@ export function MissingRecordScreen({ type }) {
   const navigation = useNavigation();
 
   return (
-    <Screen footer={<Button label={t('common:actions.back')} onPress={navigation.goBack} />}>
+    <Screen
+      isCentered
+      footer={<Button label={t('common:actions.back')} onPress={navigation.goBack} />}
+    >
       <EmptyState title={t(`missing.${type}.title`)} message={t(`missing.${type}.message`)} />
     </Screen>
   );

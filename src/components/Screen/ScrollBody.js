@@ -7,7 +7,7 @@ import { useScreenStyles } from './useScreenStyles';
  * Scrolling content above a fixed `footer`. With large text the footer scrolls
  * too, since it would otherwise leave little room for the content.
  */
-export function ScrollBody({ footer, contentStyle, children, ...scrollProps }) {
+export function ScrollBody({ footer, isCentered = false, contentStyle, children, ...scrollProps }) {
   const styles = useScreenStyles();
   const { isLargeText } = useTheme();
   const [contentHeight, setContentHeight] = useState(0);
@@ -26,7 +26,9 @@ export function ScrollBody({ footer, contentStyle, children, ...scrollProps }) {
         onLayout={event => setViewportHeight(event.nativeEvent.layout.height)}
         {...scrollProps}
       >
-        <View style={[styles.content, contentStyle]}>{children}</View>
+        <View style={[styles.content, isCentered && styles.centered, contentStyle]}>
+          {children}
+        </View>
         {isLargeText ? footerView : null}
       </ScrollView>
       {isLargeText ? null : footerView}

@@ -10,6 +10,7 @@ export const useScreenStyles = createStylesHook(({ colors, sizes, spacing }) => 
     paddingTop: spacing.sm,
     paddingBottom: spacing.lg,
   },
+  centered: { justifyContent: 'center' },
   footer: {
     gap: spacing.xs,
     paddingHorizontal: sizes.screenPadding,

@@ -55,7 +55,9 @@ export function MapScreen({
           }
           {...listProps}
         />
-        {isLargeText || !footer ? null : <View style={screenStyles.footer}>{footer}</View>}
+        {isLargeText || !footer ? null : (
+          <View style={[screenStyles.footer, screenStyles.dividedFooter]}>{footer}</View>
+        )}
       </View>
     </View>
   );

@@ -9,12 +9,13 @@ import { IconButton } from '../../components/IconButton';
 import { useAutoSave } from '../../hooks/useAutoSave';
 import { updateDeviceState } from '../../store/records';
 import { selectDeviceState } from '../../store/selectors';
-import { createStylesHook } from '../../theme';
+import { createStylesHook, useTheme } from '../../theme';
 
 /** Says where a search goes, until the user dismisses it. */
 export function PrivacyNotice() {
   const { t } = useTranslation('routes');
   const styles = useStyles();
+  const { isLargeText } = useTheme();
   const saveChange = useAutoSave();
   const isDismissed = useSelector(state => selectDeviceState(state).isSearchNoticeDismissed);
 
@@ -27,7 +28,7 @@ export function PrivacyNotice() {
   }
   return (
     <View style={styles.notice}>
-      <Icon icon={Lock} size={16} color="textSecondary" />
+      {isLargeText ? null : <Icon icon={Lock} size={16} color="textSecondary" />}
       <AppText variant="caption" color="textSecondary" style={styles.message}>
         {t('privacy.notice')}
       </AppText>
