@@ -5,11 +5,14 @@ import {
   findSmallControls,
 } from './support/accessibility';
 import { expect, test } from './support/fixtures';
-import { loadScreenStates, openScreenState, waitForStableLayout } from './support/screenStates';
+import { loadScreenStates, waitForStableLayout } from './support/screenStates';
 
 for (const state of loadScreenStates()) {
   test(`${state.id} is accessible`, async ({ openDevice }) => {
-    const { page } = await openScreenState(openDevice, state);
+    const device = await openDevice(state.options);
+    const { page } = device;
+    await state.reachState(device);
+    await waitForStableLayout(page);
 
     expect.soft(await findControlsWithoutRole(page), 'controls without a role').toEqual([]);
     expect.soft(await findControlsWithoutName(page), 'controls without a name').toEqual([]);

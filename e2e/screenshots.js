@@ -1,7 +1,7 @@
 import { rmSync } from 'node:fs';
 import path from 'node:path';
 import { test } from './support/fixtures';
-import { loadScreenStates, openScreenState, waitForStableLayout } from './support/screenStates';
+import { loadScreenStates, waitForStableLayout } from './support/screenStates';
 
 const OUTPUT_DIRECTORY = path.join(__dirname, '../screenshots');
 const MAX_HEIGHT = 4000;
@@ -16,17 +16,21 @@ for (const state of loadScreenStates()) {
   test(state.id, async ({ openDevice }) => {
     const directory = path.join(OUTPUT_DIRECTORY, state.id);
     rmSync(directory, { recursive: true, force: true });
-    const { page, setFontScale } = await openScreenState(openDevice, state);
 
+    // Each layout starts afresh, because a change of text size can remount the state's views.
     for (const { name, width, height, fontScale } of LAYOUTS) {
+      const device = await openDevice(state.options);
+      const { page } = device;
       await page.setViewportSize({ width, height });
-      await setFontScale(fontScale);
+      await device.setFontScale(fontScale);
+      await state.reachState(device);
       await captureThemes(page, path.join(directory, name));
 
       if ((await page.evaluate(measureOverflowHeight)) > 0) {
         await expandViewport(page);
         await captureThemes(page, path.join(directory, `${name}-full`));
       }
+      await page.close();
     }
   });
 }

@@ -21,14 +21,6 @@ export function loadScreenStates() {
   });
 }
 
-/** Opens a device and brings it to `state`. */
-export async function openScreenState(openDevice, state) {
-  const device = await openDevice(state.options);
-  await state.reachState(device);
-  await waitForStableLayout(device.page);
-  return device;
-}
-
 /**
  * Waits for the fonts, then until the document stops changing. A screen that animates
  * continuously is taken as it is after `timeoutMs`.
@@ -40,7 +32,10 @@ export function waitForStableLayout(page) {
       let previousHtml;
       for (let elapsedMs = 0; elapsedMs < timeoutMs; elapsedMs += intervalMs) {
         await new Promise(resolve => requestAnimationFrame(resolve));
-        if (document.body.innerHTML === previousHtml) {
+        const isAnimating = document
+          .getAnimations()
+          .some(({ playState }) => playState === 'running');
+        if (!isAnimating && document.body.innerHTML === previousHtml) {
           return;
         }
         previousHtml = document.body.innerHTML;
