@@ -1,9 +1,9 @@
-// Package hierarchy answers one question about a fixed graph: what does the cheapest path from a
-// vertex to a target cost? Route search uses the answer as its A* heuristic.
+// Package hierarchy answers one question about a fixed graph: which is the cheapest path from a vertex
+// to a target, and what does it cost? Route search uses the cost as its A* heuristic.
 //
 // It is a contraction hierarchy. Vertices are ranked, and shortcuts are added so that between any two
 // vertices some cheapest path first only climbs in rank and then only descends. A query therefore
-// reads just the few hundred vertices above each of its ends. It never needs the path itself.
+// reads just the few hundred vertices above each of its ends.
 package hierarchy
 
 import (
@@ -13,6 +13,8 @@ import (
 
 // Unreachable is the cost where there is no path. A few such costs can be added without overflow.
 const Unreachable = 1 << 60
+
+const noLink = -1
 
 // Arc is a link between two vertices of the input graph.
 type Arc struct {
@@ -38,6 +40,15 @@ type Links struct {
 func (links *Links) getLinks(rank int32) (higherRanks []int32, costs []int64) {
 	first, end := links.FirstLinks[rank], links.FirstLinks[rank+1]
 	return links.HigherRanks[first:end], links.Costs[first:end]
+}
+
+// findLink returns the index of the link between two ranks, or noLink.
+func (links *Links) findLink(lowerRank, higherRank int32) int32 {
+	higherRanks, _ := links.getLinks(lowerRank)
+	if index := slices.Index(higherRanks, higherRank); index >= 0 {
+		return links.FirstLinks[lowerRank] + int32(index)
+	}
+	return noLink
 }
 
 // Validate checks that queries on a graph of vertexCount vertices will stay in range and terminate.

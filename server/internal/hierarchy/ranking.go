@@ -2,6 +2,9 @@ package hierarchy
 
 import "slices"
 
+// Most of the vertices that a query reads have at least this level.
+const minCoreLevel = 8
+
 // newHierarchy stores the links of vertices, all of which have been removed from the graph.
 func newHierarchy(vertices []vertex) *Hierarchy {
 	order := sortByRank(vertices)
@@ -17,7 +20,7 @@ func newHierarchy(vertices []vertex) *Hierarchy {
 }
 
 // sortByRank puts each vertex before those that it has links with. The order of removal does that
-// too, but a depth-first order also keeps the vertices of one query close together in memory.
+// too, but a depth-first order, core first, also keeps the vertices of one query close together in memory.
 func sortByRank(vertices []vertex) []int32 {
 	order, isVisited := make([]int32, 0, len(vertices)), make([]bool, len(vertices))
 	var visitVertex func(id int32)
@@ -31,8 +34,12 @@ func sortByRank(vertices []vertex) []int32 {
 		}
 		order = append(order, id)
 	}
-	for id := range int32(len(vertices)) {
-		visitVertex(id)
+	for _, minLevel := range []int32{minCoreLevel, 0} {
+		for id := range int32(len(vertices)) {
+			if vertices[id].level >= minLevel {
+				visitVertex(id)
+			}
+		}
 	}
 	slices.Reverse(order)
 	return order

@@ -75,9 +75,12 @@ func newCostModel(graph *roadgraph.Graph, preferences Preferences) costModel {
 	return costModel{graph, preferences, preferences.getExcluded(), cmp.Or(preferences.MaxSpeedKph, math.MaxInt)}
 }
 
-// isDurationOnly reports whether getSurcharge is sure to be 0 for next, without reading the graph.
-func (model *costModel) isDurationOnly(next arc) bool {
-	return !next.features.HasAny(model.excluded) && int(next.speedKph) <= model.maxSpeedKph && model.preferences.GetPenalty == nil
+// getArcCost returns the cost of an arc along drivenEdge. For most arcs it does not read the graph.
+func (model *costModel) getArcCost(drivenEdge roadgraph.EdgeID, along arc) Cost {
+	if !along.features.HasAny(model.excluded) && int(along.speedKph) <= model.maxSpeedKph && model.preferences.GetPenalty == nil {
+		return Cost(along.duration)
+	}
+	return Cost(along.duration) + model.getSurcharge(drivenEdge, 1, along.features)
 }
 
 // getCost returns the cost of driving share of edge and then making turn, which may be the zero Turn.

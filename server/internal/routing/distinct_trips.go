@@ -4,6 +4,8 @@ import (
 	"cmp"
 	"slices"
 
+	"github.com/bits-and-blooms/bitset"
+
 	"layby/internal/roadgraph"
 )
 
@@ -24,7 +26,7 @@ var stretchBands = []float64{1.005, 1.015, 1.03, 1.05, 1.075, 1.1, 1.125, 1.15, 
 type tripSelection struct {
 	router      *Router
 	trips       []trip
-	segmentSets []segmentSet
+	segmentSets []*bitset.BitSet
 }
 
 // addDistinctTrips appends trips on other roads to trips, up to maxRouteCount. It varies one leg of

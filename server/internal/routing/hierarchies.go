@@ -40,10 +40,28 @@ func listArcCosts(graph *roadgraph.Graph, preferences Preferences) iter.Seq[hier
 	model := newCostModel(graph, preferences)
 	return func(yield func(hierarchy.Arc) bool) {
 		for edge, next := range listArcs(graph, Forward) {
-			cost := Cost(next.duration) + model.getSurcharge(edge, 1, next.features)
+			cost := model.getArcCost(edge, next)
 			if !yield(hierarchy.Arc{From: int32(edge), To: int32(next.neighbor), Cost: int64(cost)}) {
 				return
 			}
 		}
 	}
+}
+
+// selectHierarchies returns those of the features that preferences fully exclude, or else the one that avoids nothing.
+func (router *Router) selectHierarchies(preferences Preferences) []*hierarchy.Index {
+	fullyExcluded := preferences.getExcluded()
+	if preferences.MinAvoidedLengthM > 0 {
+		fullyExcluded &^= structures
+	}
+	var selected []*hierarchy.Index
+	for index, candidate := range router.graph.Hierarchies {
+		if candidate.Avoided.HasAny(fullyExcluded) {
+			selected = append(selected, router.hierarchyIndexes[index])
+		}
+	}
+	if selected == nil {
+		return router.hierarchyIndexes[:1]
+	}
+	return selected
 }

@@ -21,19 +21,17 @@ type plateau struct {
 
 // plateauSearch finds alternatives to one leg, in bands of increasing cost.
 type plateauSearch struct {
-	forward, backward *search
-	// searchedCost is the upper end of the last band.
-	searchedCost       Cost
+	forward            *search
+	backward           *backwardTree
+	end                Waypoint
 	minPlateauDuration roadgraph.Duration
 }
 
 // startPlateauSearch prepares a search for paths that cost bestCost or more. The caller must release it.
 func startPlateauSearch(p *planner, start, end Waypoint, preferences Preferences, bestCost Cost) *plateauSearch {
-	zones := p.getOpenZones(start, end)
-	forward := p.startSearch(Forward, start.toSources(), zones, preferences)
+	forward := p.startSearch(Forward, start.toSources(), p.getOpenZones(start, end), preferences)
 	forward.setTarget(end)
-	backward := p.startSearch(Backward, end.toSources(), zones, preferences)
-	return &plateauSearch{forward, backward, bestCost - 1, roadgraph.Duration(minPlateauShare * float64(bestCost.Duration()))}
+	return &plateauSearch{forward, startBackwardTree(forward, end), end, roadgraph.Duration(minPlateauShare * float64(bestCost.Duration()))}
 }
 
 func (p *plateauSearch) release() {
@@ -45,12 +43,12 @@ func (p *plateauSearch) release() {
 // band, most natural first, until visitLeg returns false.
 func (p *plateauSearch) visitNextBand(limit Cost, visitLeg func(leg) bool) {
 	p.forward.settleUpTo(limit)
-	// With the forward costs as its heuristic, the backward search settles only edges on a path within limit.
-	p.backward.setHeuristic(heuristic{oppositeLabels: p.forward.labels})
-	p.backward.settleUpTo(limit)
-
-	plateaus := p.findPlateaus()
-	p.searchedCost = limit
+	var plateaus []plateau
+	for current := range p.backward.growUpTo(limit) {
+		if current.duration >= p.minPlateauDuration {
+			plateaus = append(plateaus, current)
+		}
+	}
 	slices.SortFunc(plateaus, func(first, second plateau) int {
 		return cmp.Compare(first.pathCost-Cost(first.duration), second.pathCost-Cost(second.duration))
 	})
@@ -61,37 +59,10 @@ func (p *plateauSearch) visitNextBand(limit Cost, visitLeg func(leg) bool) {
 	}
 }
 
-func (p *plateauSearch) findPlateaus() []plateau {
-	forwardLabels, backwardLabels := p.forward.labels, p.backward.labels
-	isInBothTrees := func(from, to roadgraph.EdgeID) bool {
-		return forwardLabels[to].parent == from && !forwardLabels[to].isRoot &&
-			backwardLabels[from].parent == to && !backwardLabels[from].isRoot && backwardLabels[from].isSettled
-	}
-	var plateaus []plateau
-	for _, first := range p.backward.reachedEdges {
-		pathCost := forwardLabels[first].cost + backwardLabels[first].cost
-		if !backwardLabels[first].isSettled || pathCost <= p.searchedCost || isInBothTrees(forwardLabels[first].parent, first) {
-			continue
-		}
-		last := first
-		for isInBothTrees(last, backwardLabels[last].parent) {
-			last = backwardLabels[last].parent
-		}
-		duration := (forwardLabels[last].cost - forwardLabels[first].cost).Duration() + p.backward.planner.graph.Edges[last].Duration
-		if duration >= p.minPlateauDuration {
-			plateaus = append(plateaus, plateau{first, last, duration, pathCost})
-		}
-	}
-	return plateaus
-}
-
 func (p *plateauSearch) buildLeg(through plateau) leg {
 	head := p.forward.traceEdges(through.first)
-	edges := append(head, p.backward.traceEdges(through.first)[1:]...)
-	alternative := leg{
-		Path: Path{edges, p.forward.getSourceFraction(edges[0]), p.backward.getSourceFraction(edges[len(edges)-1])},
-		cost: through.pathCost,
-	}
+	edges := p.backward.appendSuccessors(head, through.first)
+	alternative := leg{Path: p.forward.newPath(edges, p.end), cost: through.pathCost}
 	if p.forward.model.excluded == 0 {
 		alternative.plateauStart = len(head) - 1
 		alternative.plateauEnd = len(head) + slices.Index(edges[len(head)-1:], through.last)

@@ -1,6 +1,10 @@
 package routing
 
-import "slices"
+import (
+	"slices"
+
+	"github.com/bits-and-blooms/bitset"
+)
 
 // getLongestName returns the name, as getName reads it from a step, that covers most of steps.
 func getLongestName(steps []step, getName func(*step) string) string {
@@ -28,13 +32,13 @@ func getLongestName(steps []step, getName func(*step) string) string {
 }
 
 // findDistinguishingName returns the longest road of steps that is off bestSegments and names none of earlierRoutes.
-func (router *Router) findDistinguishingName(steps []step, bestSegments segmentSet, earlierRoutes []Route) string {
+func (router *Router) findDistinguishingName(steps []step, bestSegments *bitset.BitSet, earlierRoutes []Route) string {
 	takenNames := make([]string, len(earlierRoutes))
 	for index := range earlierRoutes {
 		takenNames[index] = earlierRoutes[index].MainRoadName
 	}
 	return getLongestName(steps, func(current *step) string {
-		if bestSegments[router.graph.Edges[current.edge].Segment] || slices.Contains(takenNames, current.road.Name) {
+		if bestSegments.Test(uint(router.graph.Edges[current.edge].Segment)) || slices.Contains(takenNames, current.road.Name) {
 			return ""
 		}
 		return current.road.Name

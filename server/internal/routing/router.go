@@ -18,13 +18,15 @@ const searchesPerCPU = 2
 type Router struct {
 	graph *roadgraph.Graph
 	// arcs is indexed by Direction.
-	arcs         [2]adjacency
-	segmentIndex *roadgraph.SegmentIndex
-	carParks     *carParkIndex
+	arcs [2]adjacency
+	// hierarchyIndexes is indexed like graph.Hierarchies.
+	hierarchyIndexes []*hierarchy.Index
+	segmentIndex     *roadgraph.SegmentIndex
+	carParks         *carParkIndex
 	// viaSuitabilities is indexed by SegmentID.
 	viaSuitabilities []viaSuitability
-	// Searches and hierarchy queries are reused, because each holds an entry per edge of the graph.
-	searchPool, queryPool sync.Pool
+	// These are reused, because each value holds an entry per edge of the graph.
+	searchPool, queryPool, backwardTreePool sync.Pool
 	// searchSlots bounds the concurrent calls of SearchRoutes, and so the memory that they take from the pools.
 	searchSlots *semaphore.Weighted
 }
@@ -40,6 +42,10 @@ func NewRouter(graph *roadgraph.Graph) *Router {
 		carParks:         newCarParkIndex(graph, segmentIndex),
 		viaSuitabilities: rateViaSegments(graph, segmentIndex),
 	}
+	for _, current := range graph.Hierarchies {
+		router.hierarchyIndexes = append(router.hierarchyIndexes, hierarchy.NewIndex(current.Hierarchy))
+	}
+	router.backwardTreePool.New = func() any { return newBackwardTree(len(graph.Edges)) }
 	router.searchPool.New = func() any { return newSearch(len(graph.Edges)) }
 	router.queryPool.New = func() any { return hierarchy.NewQuery(len(graph.Edges)) }
 	return router

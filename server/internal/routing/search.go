@@ -59,7 +59,7 @@ func (p *planner) startSearch(direction Direction, sources []source, zones openZ
 
 func (s *search) addSource(from source) {
 	if s.direction == Backward {
-		cost := from.cost + s.model.getCost(from.Edge, from.Fraction, roadgraph.Turn{})
+		cost := from.cost + s.getArrivalCost(from.Position)
 		s.improveLabel(from.Edge, label{cost: cost, parent: from.Edge, isRoot: true})
 		return
 	}
@@ -73,9 +73,14 @@ func (s *search) addSource(from source) {
 	}
 }
 
+// getArrivalCost returns the cost from the start of the edge of position to position.
+func (s *search) getArrivalCost(position Position) Cost {
+	return s.model.getCost(position.Edge, position.Fraction, roadgraph.Turn{})
+}
+
 func (s *search) release() {
 	p := s.planner
-	p.releaseQueries(s.heuristic.queries)
+	p.releaseQueries(s.heuristic)
 	for _, edge := range s.reachedEdges {
 		s.labels[edge] = label{cost: infiniteCost}
 	}
@@ -108,20 +113,19 @@ func (s *search) settleNext(limit Cost) (edge roadgraph.EdgeID, isFound bool) {
 func (s *search) relaxArcs(edge roadgraph.EdgeID) {
 	edgeCost := s.labels[edge].cost
 	for _, next := range s.planner.arcs[s.direction].getArcs(edge) {
-		cost := edgeCost + Cost(next.duration)
-		isClosed := next.isNeighborAccessOnly && !s.openZones.hasEdge(s.planner.graph, next.neighbor)
-		if isClosed || cost >= s.labels[next.neighbor].cost {
+		if s.isClosed(next) || edgeCost+Cost(next.duration) >= s.labels[next.neighbor].cost {
 			continue
 		}
-		if !s.model.isDurationOnly(next) {
-			drivenEdge := edge
-			if s.direction == Backward {
-				drivenEdge = next.neighbor
-			}
-			cost += s.model.getSurcharge(drivenEdge, 1, next.features)
+		drivenEdge := edge
+		if s.direction == Backward {
+			drivenEdge = next.neighbor
 		}
-		s.improveLabel(next.neighbor, label{cost: cost, parent: edge})
+		s.improveLabel(next.neighbor, label{cost: edgeCost + s.model.getArcCost(drivenEdge, next), parent: edge})
 	}
+}
+
+func (s *search) isClosed(next arc) bool {
+	return next.isNeighborAccessOnly && !s.openZones.hasEdge(s.planner.graph, next.neighbor)
 }
 
 // improveLabel stores candidate and queues edge, if candidate costs less than the edge's label.

@@ -4,6 +4,7 @@ import (
 	"math"
 	"slices"
 
+	"github.com/bits-and-blooms/bitset"
 	"github.com/paulmach/orb"
 
 	"layby/internal/roadgraph"
@@ -87,14 +88,14 @@ func (finder *viaFinder) findSkippedStep(from, to int) (via int, isNeeded bool) 
 		return 0, false
 	}
 
-	isOnFastest := make(map[roadgraph.EdgeID]bool, fastest.countEdges())
+	fastestEdges := bitset.New(uint(len(finder.graph.Edges)))
 	for _, edge := range fastest[0].Edges {
-		isOnFastest[edge] = true
+		fastestEdges.Set(uint(edge))
 	}
 	var skippedM, longestM float64
 	for start := from + 1; start < to; start++ {
 		end := start
-		for end < to && !isOnFastest[finder.steps[end].edge] {
+		for end < to && !fastestEdges.Test(uint(finder.steps[end].edge)) {
 			end++
 		}
 		lengthM := finder.steps[end].offsetM - finder.steps[start].offsetM

@@ -2,6 +2,7 @@ package routing
 
 import (
 	"errors"
+	"slices"
 
 	"github.com/paulmach/orb"
 
@@ -72,6 +73,11 @@ func (router *Router) getUndirected(position Position) Waypoint {
 	return router.newWaypoint(router.graph.Edges[position.Edge].Segment, router.graph.ConvertFraction(position.Edge, position.Fraction))
 }
 
+// getIndex returns the index of the position on edge, or -1.
+func (waypoint Waypoint) getIndex(edge roadgraph.EdgeID) int {
+	return slices.IndexFunc(waypoint, func(position Position) bool { return position.Edge == edge })
+}
+
 func (waypoint Waypoint) toSources() []source {
 	sources := make([]source, len(waypoint))
 	for index, position := range waypoint {
@@ -80,10 +86,9 @@ func (waypoint Waypoint) toSources() []source {
 	return sources
 }
 
-// openZones names the access zones that a search may enter: those of its two ends, or all of them.
+// openZones names the access zones that a search may enter: those of its two ends.
 type openZones struct {
 	start, end int32
-	isAll      bool
 }
 
 func (router *Router) getOpenZones(start, end Waypoint) openZones {
@@ -102,5 +107,5 @@ func (zones openZones) hasEdge(graph *roadgraph.Graph, edge roadgraph.EdgeID) bo
 		return false
 	}
 	zone := graph.GetSegment(edge).AccessZone
-	return zones.isAll || zone == zones.start || zone == zones.end
+	return zone == zones.start || zone == zones.end
 }
