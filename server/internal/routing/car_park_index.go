@@ -13,7 +13,8 @@ const maxRoadsideDistanceM = 50
 
 // carParkIndex finds car parks by road and by location.
 type carParkIndex struct {
-	roadside map[roadgraph.SegmentID]roadsideCarPark
+	// roadside is indexed by SegmentID, and is nil where a segment has no car park beside it.
+	roadside []*roadsideCarPark
 	tree     rtree.RTreeG[*roadgraph.CarPark]
 }
 
@@ -24,14 +25,14 @@ type roadsideCarPark struct {
 }
 
 func newCarParkIndex(graph *roadgraph.Graph, segmentIndex *roadgraph.SegmentIndex) *carParkIndex {
-	index := &carParkIndex{roadside: map[roadgraph.SegmentID]roadsideCarPark{}}
+	index := &carParkIndex{roadside: make([]*roadsideCarPark, len(graph.Segments))}
 	for position := range graph.CarParks {
 		carPark := &graph.CarParks[position]
 		index.tree.Insert(carPark.Point, carPark.Point, carPark)
 		for projection := range segmentIndex.FindWithin(carPark.Point, carPark.GetRadiusM()+maxRoadsideDistanceM) {
-			nearest, hasCarPark := index.roadside[projection.Segment]
-			if graph.IsStoppable(projection.Segment) && (!hasCarPark || projection.DistanceM < nearest.projection.DistanceM) {
-				index.roadside[projection.Segment] = roadsideCarPark{carPark, projection}
+			nearest := index.roadside[projection.Segment]
+			if graph.IsStoppable(projection.Segment) && (nearest == nil || projection.DistanceM < nearest.projection.DistanceM) {
+				index.roadside[projection.Segment] = &roadsideCarPark{carPark, projection}
 			}
 		}
 	}

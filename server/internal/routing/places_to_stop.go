@@ -78,9 +78,12 @@ func addUnlistedPlace(places []Feature, place Feature) []Feature {
 }
 
 func (router *Router) findRoadsideCarPark(current step) (place Feature, isFound bool) {
-	roadside, hasCarPark := router.carParks.roadside[router.graph.Edges[current.edge].Segment]
+	roadside := router.carParks.roadside[router.graph.Edges[current.edge].Segment]
+	if roadside == nil || !current.isDriven() {
+		return Feature{}, false
+	}
 	fraction := router.graph.ConvertFraction(current.edge, roadside.projection.Fraction)
-	if !hasCarPark || !current.isDriven() || fraction < current.startFraction || fraction > current.endFraction {
+	if fraction < current.startFraction || fraction > current.endFraction {
 		return Feature{}, false
 	}
 	share := (fraction - current.startFraction) / (current.endFraction - current.startFraction)
