@@ -39,10 +39,18 @@ func NewSegmentIndex(graph *Graph) *SegmentIndex {
 
 // FindWithin yields the projection of point on every segment within radiusM of it, in no order.
 func (index *SegmentIndex) FindWithin(point orb.Point, radiusM float64) iter.Seq[Projection] {
+	return index.findAcceptedWithin(point, radiusM, func(SegmentID) bool { return true })
+}
+
+// findAcceptedWithin calls isAccepted before it projects, since the bound of a long ferry covers many points.
+func (index *SegmentIndex) findAcceptedWithin(point orb.Point, radiusM float64, isAccepted func(SegmentID) bool) iter.Seq[Projection] {
 	return func(yield func(Projection) bool) {
 		projection := newLocalProjection(point)
 		bound := geo.NewBoundAroundPoint(point, radiusM)
 		index.tree.Search(bound.Min, bound.Max, func(_, _ [2]float64, segment SegmentID) bool {
+			if !isAccepted(segment) {
+				return true
+			}
 			distanceM, fraction := projection.findNearestOnLine(index.graph.GetGeometry(segment), point)
 			return distanceM > radiusM || yield(Projection{Segment: segment, Fraction: fraction, DistanceM: distanceM})
 		})
@@ -52,8 +60,8 @@ func (index *SegmentIndex) FindWithin(point orb.Point, radiusM float64) iter.Seq
 // FindNearestStoppable projects point on the nearest segment within maxDistanceM that IsStoppable.
 func (index *SegmentIndex) FindNearestStoppable(point orb.Point, maxDistanceM float64) (nearest Projection, isFound bool) {
 	for radiusM := float64(initialSearchRadiusM); ; radiusM *= searchRadiusFactor {
-		for candidate := range index.FindWithin(point, min(radiusM, maxDistanceM)) {
-			if (!isFound || candidate.DistanceM < nearest.DistanceM) && index.graph.IsStoppable(candidate.Segment) {
+		for candidate := range index.findAcceptedWithin(point, min(radiusM, maxDistanceM), index.graph.IsStoppable) {
+			if !isFound || candidate.DistanceM < nearest.DistanceM {
 				nearest, isFound = candidate, true
 			}
 		}
