@@ -29,6 +29,7 @@ func (a *App) Serve(ctx context.Context, listener net.Listener) error {
 		WriteTimeout:      writeTimeout,
 		IdleTimeout:       idleTimeout,
 		MaxHeaderBytes:    maxHeaderBytes,
+		ConnState:         growStack,
 	}
 	group, ctx := errgroup.WithContext(ctx)
 	workerCtx, stopWorkers := context.WithCancel(context.WithoutCancel(ctx))
