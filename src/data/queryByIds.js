@@ -2,7 +2,7 @@
 const MAX_IDS_PER_QUERY = 500;
 
 /**
- * @param {'records' | 'remote_ciphertexts'} table
+ * @param {'records' | 'remote_ciphertexts' | 'restored_records'} table
  * @param {Array<{id: string}>} references
  */
 export async function queryByIds(database, table, references) {

@@ -17,6 +17,7 @@ import { readRouteKey } from '../sync/secrets';
 import { selectAccountState, selectIsRouteSyncOn } from './accountSelectors';
 import { selectDriveSessions, selectProfile, selectSteps } from './selectors';
 import { runAuthorized } from './sync';
+import { restoreCommitted } from './syncSlice';
 
 // Years of history arrive as one response of several megabytes.
 const CLOUD_EXPORT_TIMEOUT_MS = 180_000;
@@ -63,6 +64,7 @@ function restoreRecords(records) {
       changes = prepareRestore(storedRecords, records, { goalCandidates, nowMs: Date.now() });
       return changes;
     });
+    dispatch(restoreCommitted());
     return changes.records.filter(record => !record.deleted).length;
   };
 }

@@ -13,6 +13,10 @@ const syncSlice = createSlice({
     queueRevisions: { progress: 0, routes: 0 },
   },
   reducers: {
+    // A restore that changed no record still needs a pull, which completes it.
+    restoreCommitted({ queueRevisions }) {
+      queueRevisions.progress += 1;
+    },
     syncStarted(state) {
       state.isRunning = true;
     },
@@ -37,5 +41,5 @@ const syncSlice = createSlice({
     }),
 });
 
-export const { syncStarted, pullProgressed, syncFinished } = syncSlice.actions;
+export const { restoreCommitted, syncStarted, pullProgressed, syncFinished } = syncSlice.actions;
 export const syncReducer = syncSlice.reducer;

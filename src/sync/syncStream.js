@@ -3,6 +3,7 @@ import {
   buildStreamRequeue,
   readPendingRecords,
 } from '../data/syncQueueRepository';
+import { prepareRestoreCompletion } from './export/restoredRecords';
 import { splitIntoBatches } from './pushBatches';
 
 const MAX_PUSH_RECORD_COUNT = 200;
@@ -42,6 +43,9 @@ async function pullPages({ storage, getAccountState }, stream, onProgress) {
     onProgress?.({ pulledCount, totalCount: pulledCount + page.remainingCount });
     hasMore = page.hasMore;
   }
+  await commitIfCurrent(storage, stream, () =>
+    prepareRestoreCompletion(storage.database, stream.name, Date.now()),
+  );
 }
 
 async function pullRecords(session, stream, onProgress) {

@@ -1,11 +1,13 @@
 import { v5 as deriveUuid } from 'uuid';
 
 import { getRecordKey, STREAM_BY_TYPE } from '../../data/recordTypes';
+import { buildRestoredRecordWrite } from '../../data/restoredRecordRepository';
 import { applyEdit } from '../localEdits';
 import { createTombstone, hasSameVersions, mergeRecords } from '../merge';
 import { areSeparateProfiles, joinProfiles } from '../profileJoin';
 
 const RESTORED_ID_NAMESPACE = '8f6d1c52-7a0e-4b3d-9c41-5e2b7d90a6f3';
+const SYNCED_STREAMS = ['progress', 'routes'];
 
 const REFERENCE_BY_TYPE = new Map([
   ['profile', { field: 'activeStepId', type: 'step' }],
@@ -18,7 +20,7 @@ const REFERENCE_BY_TYPE = new Map([
  * A tombstone is final, so a deleted record comes back under another id. That id is derived, so
  * restoring twice or on two phones gives one record.
  */
-function resolveLiveId(recordsByKey, { type, id }) {
+export function resolveLiveId(recordsByKey, { type, id }) {
   let liveId = id;
   while (recordsByKey.get(getRecordKey({ type, id: liveId }))?.deleted) {
     liveId = deriveUuid(liveId, RESTORED_ID_NAMESPACE);
@@ -62,6 +64,14 @@ function mergeRestoredCopies(recordsByKey, storedRecords, importedRecords) {
   }
 }
 
+/** Includes unchanged records, whose deletion on another phone this one may not have pulled yet. */
+function buildRestoredRecordWrites(recordsByKey, importedRecords) {
+  return importedRecords
+    .map(record => ({ type: record.type, id: resolveLiveId(recordsByKey, record) }))
+    .filter(({ type }) => SYNCED_STREAMS.includes(STREAM_BY_TYPE[type]))
+    .map(reference => buildRestoredRecordWrite(reference, STREAM_BY_TYPE[reference.type]));
+}
+
 /**
  * Merges the records of an export into the stored ones.
  * @param {Map<string, import('../../data/recordTypes').StoredRecord>} storedRecords
@@ -95,5 +105,6 @@ export function prepareRestore(storedRecords, importedRecords, { goalCandidates,
       records.push({ ...record, stream, syncStatus: 'pending' });
     }
   }
-  return { records, accountState };
+  const statements = buildRestoredRecordWrites(recordsByKey, importedRecords);
+  return { records, accountState, statements };
 }
