@@ -601,7 +601,8 @@ components:
         keyId: { $ref: '#/components/schemas/RouteKeyId' }
     CloudExport:
       type: object
-      required: [format, formatVersion, exportedAt, account, records, encryptedRecords]
+      required:
+        [format, formatVersion, exportedAt, account, records, encryptedRecords, missingRecords]
       properties:
         format: { type: string, enum: [layby-export] }
         formatVersion: { type: integer }
@@ -613,6 +614,18 @@ components:
         encryptedRecords:
           type: array
           items: { $ref: '#/components/schemas/SyncRecord' }
+        missingRecords:
+          type: array
+          description: >-
+            The routes and map notes whose ciphertext the server has lost. When there are any, the
+            account's route cursors are reset, so each phone pushes its routes at its next sync.
+          items: { $ref: '#/components/schemas/RecordReference' }
+    RecordReference:
+      type: object
+      required: [type, id]
+      properties:
+        type: { type: string }
+        id: { type: string }
 
     SyncRecord:
       type: object

@@ -1,5 +1,5 @@
 import { requireAccount } from './authEndpoints';
-import { listLiveRecords } from './recordLog';
+import { listLiveRecords, listMissingRecords } from './recordLog';
 
 function describeAccount({ accountId, email, createdAt, tokens, routeKeyId }) {
   return { accountId, email, createdAt, otherSessionCount: tokens.length - 1, routeKeyId };
@@ -18,6 +18,10 @@ export function createAccountEndpoints(state) {
 
     'GET /export': ({ token }) => {
       const account = requireAccount(state, token);
+      const missingRecords = listMissingRecords(account.routes);
+      if (missingRecords.length > 0) {
+        account.routes.revisionsByCursor = {};
+      }
       return {
         format: 'layby-export',
         formatVersion: 1,
@@ -25,6 +29,7 @@ export function createAccountEndpoints(state) {
         account: describeAccount(account),
         records: listLiveRecords(account.progress),
         encryptedRecords: listLiveRecords(account.routes),
+        missingRecords,
       };
     },
   };

@@ -1,3 +1,4 @@
+import { getRecordKey } from '../../src/data/recordTypes';
 import { createAccountEndpoints } from './accountEndpoints';
 import { createAuthEndpoints } from './authEndpoints';
 import { createEventHub } from './eventHub';
@@ -86,6 +87,10 @@ export function createFakeServer({ pageSize = 1000 } = {}) {
     getSignInCode: email => state.codesByEmail[email]?.code,
     /** @param {'progress' | 'routes'} stream */
     listRecords: (email, stream) => listLiveRecords(state.accountsByEmail[email][stream]),
+    /** Loses the ciphertext of a route or map note until a phone pushes it again. */
+    removeBlob(email, record) {
+      state.accountsByEmail[email].routes.entriesByKey[getRecordKey(record)].isBlobMissing = true;
+    },
     createBackup: () => cloneJson(state),
     restoreBackup(backup) {
       Object.assign(state, cloneJson(backup));

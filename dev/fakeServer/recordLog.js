@@ -31,7 +31,7 @@ export function readPage(log, cursor, pageSize) {
   const nextCursor = cursor && page.length === 0 ? cursor : createUuid();
   log.revisionsByCursor[nextCursor] = page.at(-1)?.revision ?? startRevision;
   return {
-    records: page.map(entry => entry.record),
+    records: page.filter(entry => !entry.isBlobMissing).map(entry => entry.record),
     cursor: nextCursor,
     hasMore: entries.length > page.length,
     remainingCount: entries.length - page.length,
@@ -40,6 +40,13 @@ export function readPage(log, cursor, pageSize) {
 
 export function listLiveRecords(log) {
   return Object.values(log.entriesByKey)
+    .filter(entry => !entry.isBlobMissing)
     .map(entry => entry.record)
     .filter(record => !record.deleted);
+}
+
+export function listMissingRecords(log) {
+  return Object.values(log.entriesByKey)
+    .filter(entry => entry.isBlobMissing)
+    .map(({ record: { type, id } }) => ({ type, id }));
 }

@@ -66,12 +66,27 @@ async function enterWrongCode(page) {
   await page.clock.fastForward(61_000);
 }
 
-function createFileChoice(encryptedRecords) {
+function createFileChoice(encryptedRecords, missingRecords) {
   const records = SAMPLE_RECORDS.map(edit => createSyncRecord(edit));
-  const content = { format: 'layby-export', formatVersion: 1, records, encryptedRecords };
+  const content = {
+    format: 'layby-export',
+    formatVersion: 1,
+    records,
+    encryptedRecords,
+    missingRecords,
+  };
   return page => chooseFile(page, JSON.stringify(content));
 }
 
+async function exportWithMissingRoute(page) {
+  await page.route('**/export', async route => {
+    const content = await (await route.fetch()).json();
+    await route.fulfill({ json: { ...content, missingRecords: MISSING_RECORDS } });
+  });
+  await clickButton(page, 'Export cloud data');
+}
+
+const MISSING_RECORDS = [{ type: SAMPLE_ROUTE.type, id: SAMPLE_ROUTE.id }];
 const TO_ACCOUNT = [linkNewAccount, openAccount];
 const TO_ACCOUNT_CHOICE = [
   ...TO_ACCOUNT,
@@ -168,6 +183,11 @@ export const screenStates = [
   defineState('account-rejected', TO_ACCOUNT, 'Your account may be full', {
     records: [{ ...SAMPLE_STEP, data: { ...SAMPLE_STEP.data, title: 'a'.repeat(61) } }],
   }),
+  defineState(
+    'export-incomplete',
+    [...TO_ACCOUNT, exportWithMissingRoute],
+    'This export is missing',
+  ),
   defineState('other-phones', [...TO_ACCOUNT, createClick('other phones')], 'Sign them out'),
   defineState('unlink', [...TO_ACCOUNT, createClick('Unlink this phone')], 'Unlink this phone?'),
   defineState('delete', [...TO_ACCOUNT, createClick('Delete cloud account')], 'Delete account'),
@@ -196,6 +216,11 @@ export const screenStates = [
     FRESH_INSTALL,
   ),
   defineState('file', TO_RESTORE_FILE, 'Nothing is removed'),
+  defineState(
+    'file-incomplete',
+    [...TO_RESTORE_FILE, createFileChoice([], MISSING_RECORDS)],
+    'already missing',
+  ),
   defineState(
     'file-bad',
     [...TO_RESTORE_FILE, page => chooseFile(page, '{')],

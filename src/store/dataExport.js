@@ -6,6 +6,7 @@ import { deriveLadder } from '../domain/ladder';
 import {
   assertExportSize,
   buildExport,
+  countMissingRecords,
   ExportFileError,
   parseExport,
   serializeExport,
@@ -16,7 +17,7 @@ import { getRouteKeyId } from '../sync/routeKey';
 import { readRouteKey } from '../sync/secrets';
 import { selectAccountState, selectIsRouteSyncOn } from './accountSelectors';
 import { selectDriveSessions, selectProfile, selectSteps } from './selectors';
-import { runAuthorized } from './sync';
+import { runAuthorized, runSync } from './sync';
 import { restoreCommitted } from './syncSlice';
 
 // Years of history arrive as one response of several megabytes.
@@ -46,12 +47,24 @@ export function shareLocalExport() {
   };
 }
 
+function fetchCloudExport() {
+  return runAuthorized(async ({ api, headers }) => {
+    const { data } = await api.GET('/export', { headers, timeoutMs: CLOUD_EXPORT_TIMEOUT_MS });
+    return data;
+  });
+}
+
+/** @returns A thunk that resolves {missingCount}, the number of records that the file lacks. */
 export function shareCloudExport() {
   return async (dispatch, getState, { services }) => {
-    const fetchExport = ({ api, headers }) =>
-      api.GET('/export', { headers, timeoutMs: CLOUD_EXPORT_TIMEOUT_MS });
-    const { data } = await dispatch(runAuthorized(fetchExport));
-    await shareExport(services.sharing, 'layby-cloud-export', data);
+    let content = await dispatch(fetchCloudExport());
+    if (countMissingRecords(content) > 0 && selectIsRouteSyncOn(getState())) {
+      // The export has reset the route cursors, so this sync pushes every route of the phone.
+      await dispatch(runSync());
+      content = await dispatch(fetchCloudExport());
+    }
+    await shareExport(services.sharing, 'layby-cloud-export', content);
+    return { missingCount: countMissingRecords(content) };
   };
 }
 
@@ -80,6 +93,7 @@ function decryptRecords(key, encryptedRecords) {
 /**
  * @typedef {object} RestoreResult
  * @property {number} changedCount
+ * @property {number} missingCount The records that the server had lost before a cloud export.
  * @property {string} [routeKeyId] The id of the key that a cloud export was encrypted with.
  * @property {object[]} undecryptedRecords The records of a cloud export that need the recovery key.
  */
@@ -100,7 +114,8 @@ export function restoreFromFile() {
     const key = content.accountId && (await readRouteKey(keychain, content.accountId));
     const { records, undecryptedRecords } = decryptRecords(key, content.encryptedRecords);
     const changedCount = await dispatch(restoreRecords([...content.records, ...records]));
-    return { changedCount, undecryptedRecords, routeKeyId: content.routeKeyId };
+    const { missingCount, routeKeyId } = content;
+    return { changedCount, missingCount, undecryptedRecords, routeKeyId };
   };
 }
 

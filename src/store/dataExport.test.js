@@ -1,9 +1,10 @@
 import { createFakeServer } from '../../dev/fakeServer/createFakeServer';
 import { createSampleHistory } from '../../dev/sampleData/createSampleHistory';
-import { SAMPLE_RECORDS, SAMPLE_STEP } from '../../dev/sampleData/sampleRecords';
+import { SAMPLE_RECORDS, SAMPLE_ROUTE, SAMPLE_STEP } from '../../dev/sampleData/sampleRecords';
 import {
   createHeadlessDevice,
   createSyncedDevice,
+  EMAIL,
   syncInOrder,
 } from '../../dev/testing/headlessDevice';
 import { generateRouteKey } from '../sync/routeKey';
@@ -211,6 +212,31 @@ describe('a cloud export', () => {
     await restoreText(phone, text);
 
     expect(phone.select(selectRoutes)).toHaveLength(1);
+  });
+
+  it('restores without missingRecords, which older files lack', async () => {
+    const olderText = JSON.stringify({ ...JSON.parse(text), missingRecords: undefined });
+
+    expect(await restoreText(phone, olderText)).toMatchObject({ missingCount: 0 });
+  });
+
+  it('includes a route that the server lost and this phone has', async () => {
+    server.removeBlob(EMAIL, SAMPLE_ROUTE);
+
+    const { encryptedRecords, missingRecords } = JSON.parse(await exportText(shareCloudExport));
+
+    expect(encryptedRecords.map(({ id }) => id)).toContain(SAMPLE_ROUTE.id);
+    expect(missingRecords).toEqual([]);
+  });
+
+  it('includes a lost route once the phone that has it has synced', async () => {
+    server.removeBlob(EMAIL, SAMPLE_ROUTE);
+    const tablet = await createSyncedDevice(server);
+    expect(await tablet.dispatch(shareCloudExport())).toEqual({ missingCount: 1 });
+
+    await phone.runSync();
+
+    expect(await tablet.dispatch(shareCloudExport())).toEqual({ missingCount: 0 });
   });
 
   it('tells a damaged ciphertext from a wrong key', async () => {

@@ -45,9 +45,14 @@ func (s *Service) OpenExport(ctx context.Context, session auth.Session) (io.Read
 	}
 	export := &exportFile{File: file, discard: func() { s.Files.DiscardFiles(account.AccountID, name) }}
 
-	err = s.Records.ReadSnapshot(ctx, account.AccountID, func(snapshot syncstore.Snapshot) error {
-		return writeExport(export, account, snapshot, s.Now())
+	var missingCount int
+	err = s.Records.ReadSnapshot(ctx, account.AccountID, func(snapshot syncstore.Snapshot) (err error) {
+		missingCount, err = writeExport(export, account, snapshot, s.Now())
+		return err
 	})
+	if err == nil && missingCount > 0 {
+		err = s.Records.ResetRouteCursors(ctx, account.AccountID)
+	}
 	if err == nil {
 		_, err = export.Seek(0, io.SeekStart)
 	}
@@ -58,34 +63,40 @@ func (s *Service) OpenExport(ctx context.Context, session auth.Session) (io.Read
 }
 
 // writeExport checks no single write, because a bufio.Writer keeps its first error for Flush.
-func writeExport(file io.Writer, account Account, snapshot syncstore.Snapshot, now time.Time) error {
+func writeExport(file io.Writer, account Account, snapshot syncstore.Snapshot, now time.Time) (missingCount int, err error) {
 	accountJSON, err := json.Marshal(account)
 	if err != nil {
-		return err
+		return 0, err
 	}
 	writer := bufio.NewWriter(file)
 	fmt.Fprintf(writer, `{"format":%q,"formatVersion":%d,"exportedAt":%q,"account":%s,"records":`,
 		exportFormat, exportFormatVersion, now.UTC().Format(time.RFC3339), accountJSON)
-	if err := writeRecordArray(writer, snapshot, syncstore.Progress); err != nil {
-		return err
+	// Progress is stored in rows, so none of it can be missing.
+	if _, err := writeRecordArray(writer, snapshot, syncstore.Progress); err != nil {
+		return 0, err
 	}
 	writer.WriteString(`,"encryptedRecords":`)
-	if err := writeRecordArray(writer, snapshot, syncstore.Routes); err != nil {
-		return err
+	missingRecords, err := writeRecordArray(writer, snapshot, syncstore.Routes)
+	if err != nil {
+		return 0, err
 	}
-	writer.WriteString("}\n")
-	return writer.Flush()
+	missingJSON, err := json.Marshal(missingRecords)
+	if err != nil {
+		return 0, err
+	}
+	fmt.Fprintf(writer, `,"missingRecords":%s}`+"\n", missingJSON)
+	return len(missingRecords), writer.Flush()
 }
 
-func writeRecordArray(writer *bufio.Writer, snapshot syncstore.Snapshot, collection syncstore.Collection) error {
+func writeRecordArray(writer *bufio.Writer, snapshot syncstore.Snapshot, collection syncstore.Collection) (missingRecords []syncstore.RecordReference, err error) {
 	encoder := json.NewEncoder(writer)
 	separator := ""
 	writer.WriteString("[")
-	err := snapshot.VisitRecords(collection, func(record syncstore.EncodedRecord) error {
+	missingRecords, err = snapshot.VisitRecords(collection, func(record syncstore.EncodedRecord) error {
 		writer.WriteString(separator)
 		separator = ","
 		return encoder.Encode(record)
 	})
 	writer.WriteString("]")
-	return err
+	return missingRecords, err
 }

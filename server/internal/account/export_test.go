@@ -2,6 +2,7 @@ package account_test
 
 import (
 	"net/http"
+	"os"
 	"testing"
 
 	"github.com/stretchr/testify/assert"
@@ -64,4 +65,61 @@ func TestExportLeavesNoFile(t *testing.T) {
 	fetchExport[api.CloudExport](t, phone)
 
 	assert.Empty(t, server.ListAccountFiles(t, phone))
+}
+
+func TestExportListsARouteWithADamagedBlobAsMissing(t *testing.T) {
+	t.Parallel()
+	damageByName := map[string]func(path string) error{
+		"removed":   os.Remove,
+		"truncated": func(path string) error { return os.Truncate(path, 5) },
+	}
+	for name, damageBlob := range damageByName {
+		t.Run(name, func(t *testing.T) {
+			t.Parallel()
+			server := testserver.Start(t)
+			phone := server.SignIn(t, email)
+			routes := phone.EnableRouteSync(t)
+			lostRoute, intactRoute := samplerecords.NewRoute("lost"), samplerecords.NewRoute("intact")
+			routes.PushRecords(t, lostRoute)
+			require.NoError(t, damageBlob(server.ListAccountFiles(t, phone)[0]))
+			routes.PushRecords(t, intactRoute)
+
+			export := fetchExport[api.CloudExport](t, phone)
+
+			assert.Equal(t, []api.RecordReference{{Type: lostRoute.Type, ID: lostRoute.ID}}, export.MissingRecords)
+			assert.Equal(t, []api.SyncRecord{intactRoute}, export.EncryptedRecords)
+		})
+	}
+}
+
+func TestExportResetsRouteCursorsOnlyWhenABlobIsMissing(t *testing.T) {
+	t.Parallel()
+	server := testserver.Start(t)
+	phone := server.SignIn(t, email)
+	routes := phone.EnableRouteSync(t)
+	routes.PushRecords(t, samplerecords.NewRoute("ciphertext"))
+	cursor := routes.PullAll(t).Cursor
+	fetchExport[api.CloudExport](t, phone)
+	routes.SendPull(t, cursor).RequireStatus(t, http.StatusOK)
+
+	require.NoError(t, os.Remove(server.ListAccountFiles(t, phone)[0]))
+	fetchExport[api.CloudExport](t, phone)
+
+	routes.SendPull(t, cursor).RequireStatus(t, http.StatusGone)
+}
+
+func TestExportIsCompleteAfterALostRouteIsPushedAgain(t *testing.T) {
+	t.Parallel()
+	server := testserver.Start(t)
+	phone := server.SignIn(t, email)
+	routes := phone.EnableRouteSync(t)
+	route := samplerecords.NewRoute("ciphertext")
+	routes.PushRecords(t, route)
+	require.NoError(t, os.Remove(server.ListAccountFiles(t, phone)[0]))
+
+	routes.PushRecords(t, route)
+
+	export := fetchExport[api.CloudExport](t, phone)
+	assert.Equal(t, []api.SyncRecord{route}, export.EncryptedRecords)
+	assert.Empty(t, export.MissingRecords)
 }

@@ -10,14 +10,24 @@ import (
 	"gorm.io/gorm/clause"
 )
 
+// RecordReference is the RecordReference of openapi.yaml.
+type RecordReference struct {
+	Type string `json:"type"`
+	ID   string `json:"id"`
+}
+
 // HasBlobs reports whether any row refers to a file.
 func HasBlobs(ctx context.Context, db *gorm.DB) (bool, error) {
 	result := db.WithContext(ctx).Limit(1).Find(&recordRow{}, "blob_name IS NOT NULL")
 	return result.RowsAffected > 0, result.Error
 }
 
-// ResetCursorsOfMissingBlobs deletes the route cursors of each account that has a missing or
-// truncated blob. Its phones then get cursor_unknown and push their routes again.
+// ResetRouteCursors makes the account's phones get cursor_unknown and push their routes again.
+func (s *Store) ResetRouteCursors(ctx context.Context, accountID uuid.UUID) error {
+	return s.lockAccount(ctx, accountID, clause.LockingStrengthUpdate, deleteRouteCursors)
+}
+
+// ResetCursorsOfMissingBlobs is ResetRouteCursors for each account that has a missing or truncated blob.
 func (s *Store) ResetCursorsOfMissingBlobs(ctx context.Context) error {
 	var accountIDs []uuid.UUID
 	err := s.DB.WithContext(ctx).Model(&cursorRow{}).Where("collection = ?", Routes).Distinct().Pluck("account_id", &accountIDs).Error
@@ -43,5 +53,9 @@ func (s *Store) resetCursorsIfBlobIsMissing(tx *gorm.DB, account *accountState) 
 	if err != nil || !slices.ContainsFunc(rows, isMissing) {
 		return err
 	}
-	return tx.Scopes(scope.filterRows).Delete(&cursorRow{}).Error
+	return deleteRouteCursors(tx, account)
+}
+
+func deleteRouteCursors(tx *gorm.DB, account *accountState) error {
+	return tx.Scopes(Scope{AccountID: account.ID, Collection: Routes}.filterRows).Delete(&cursorRow{}).Error
 }

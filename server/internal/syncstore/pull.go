@@ -30,10 +30,12 @@ func (s *Store) Pull(ctx context.Context, scope Scope, cursor string) (Page, err
 		if err != nil {
 			return err
 		}
-		var endRevision int64
-		if page.Records, endRevision, err = s.readPage(tx, scope, startRevision); err != nil {
+		stored, err := s.readPage(tx, scope, startRevision)
+		if err != nil {
 			return err
 		}
+		page.Records = stored.records
+		endRevision := stored.endRevision
 		if cursor != "" && endRevision == startRevision {
 			return nil
 		}
@@ -49,28 +51,36 @@ func (s *Store) Pull(ctx context.Context, scope Scope, cursor string) (Page, err
 	return page, err
 }
 
-// readPage returns startRevision as endRevision when no row follows it.
-func (s *Store) readPage(tx *gorm.DB, scope Scope, startRevision int64) (records []EncodedRecord, endRevision int64, err error) {
+type storedPage struct {
+	records        []EncodedRecord
+	missingRecords []RecordReference
+	// endRevision is the start revision when no row follows that.
+	endRevision int64
+}
+
+func (s *Store) readPage(tx *gorm.DB, scope Scope, startRevision int64) (storedPage, error) {
 	var rows []recordRow
 	if err := selectRowsAfter(tx, scope, startRevision).Order("revision").Limit(maxPageRecordCount).Find(&rows).Error; err != nil {
-		return nil, 0, fmt.Errorf("load changed records: %w", err)
+		return storedPage{}, fmt.Errorf("load changed records: %w", err)
 	}
-	records, endRevision = make([]EncodedRecord, 0, len(rows)), startRevision
+	page := storedPage{records: make([]EncodedRecord, 0, len(rows)), endRevision: startRevision}
 	byteCount := 0
 	for _, row := range rows {
 		record, isPresent, err := s.readRecord(row)
 		if err != nil {
-			return nil, 0, err
+			return storedPage{}, err
 		}
 		if isPresent {
-			records = append(records, record)
+			page.records = append(page.records, record)
+		} else {
+			page.missingRecords = append(page.missingRecords, RecordReference{Type: row.Type, ID: row.ID})
 		}
-		endRevision = row.Revision
+		page.endRevision = row.Revision
 		if byteCount += row.ByteCount; byteCount >= pageByteThresholds[scope.Collection] {
 			break
 		}
 	}
-	return records, endRevision, nil
+	return page, nil
 }
 
 func selectRowsAfter(tx *gorm.DB, scope Scope, revision int64) *gorm.DB {

@@ -23,22 +23,25 @@ func (s *Store) ReadSnapshot(ctx context.Context, accountID uuid.UUID, read func
 }
 
 // VisitRecords calls visit for each record of collection except tombstones, holding one page in memory.
-func (s Snapshot) VisitRecords(collection Collection, visit func(EncodedRecord) error) error {
+// It returns the records that it could not visit because their blob is missing or truncated.
+func (s Snapshot) VisitRecords(collection Collection, visit func(EncodedRecord) error) ([]RecordReference, error) {
 	scope := Scope{AccountID: s.accountID, Collection: collection}
+	missingRecords := []RecordReference{}
 	var startRevision int64
 	for {
-		records, endRevision, err := s.store.readPage(s.tx, scope, startRevision)
-		if err != nil || endRevision == startRevision {
-			return err
+		page, err := s.store.readPage(s.tx, scope, startRevision)
+		if err != nil || page.endRevision == startRevision {
+			return missingRecords, err
 		}
-		for _, record := range records {
+		for _, record := range page.records {
 			if record.Deleted {
 				continue
 			}
 			if err := visit(record); err != nil {
-				return err
+				return nil, err
 			}
 		}
-		startRevision = endRevision
+		missingRecords = append(missingRecords, page.missingRecords...)
+		startRevision = page.endRevision
 	}
 }

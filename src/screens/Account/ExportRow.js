@@ -1,4 +1,5 @@
 import Share from 'lucide-react-native/icons/share';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 
@@ -6,11 +7,15 @@ import { ListRow } from '../../components/ListRow';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { RowHint } from './RowHint';
 
-/** `shareExport` creates the thunk that opens the share sheet. */
+/** `shareExport` creates the thunk that opens the share sheet, which may resolve {missingCount}. */
 export function ExportRow({ title, subtitle, shareExport }) {
   const { t } = useTranslation('account');
   const dispatch = useDispatch();
-  const exporting = useAsyncAction(() => dispatch(shareExport()));
+  const [missingCount, setMissingCount] = useState(0);
+  const exporting = useAsyncAction(async () => {
+    const result = await dispatch(shareExport());
+    setMissingCount(result?.missingCount ?? 0);
+  });
 
   return (
     <>
@@ -21,7 +26,10 @@ export function ExportRow({ title, subtitle, shareExport }) {
         aria-busy={exporting.isPending}
         onPress={exporting.run}
       />
-      <RowHint error={exporting.error} />
+      <RowHint
+        error={exporting.error}
+        message={missingCount > 0 ? t('export.incomplete', { count: missingCount }) : null}
+      />
     </>
   );
 }

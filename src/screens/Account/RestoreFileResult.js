@@ -15,7 +15,7 @@ import { RecoveryKeyForm } from './RecoveryKeyForm';
 
 /** @param {{result: import('../../store/dataExport').RestoreResult}} props */
 export function RestoreFileResult({ result, onChange }) {
-  const { changedCount, undecryptedRecords } = result;
+  const { changedCount, missingCount, undecryptedRecords } = result;
   const { t } = useTranslation('account');
   const dispatch = useDispatch();
   const message = t('restoreFile.result', { count: changedCount });
@@ -34,6 +34,9 @@ export function RestoreFileResult({ result, onChange }) {
         title={<AccentedText i18nKey="account:restoreFile.doneTitle" />}
         subtitle={message}
       />
+      {missingCount > 0 ? (
+        <Banner tone="notice" message={t('restoreFile.incomplete', { count: missingCount })} />
+      ) : null}
       {hasUndecryptedRecords ? (
         <>
           <Banner icon={LockKeyhole} message={t('restoreFile.locked')} />

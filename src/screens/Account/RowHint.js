@@ -5,18 +5,18 @@ import { Hint } from '../../components/Hint';
 import { createStylesHook } from '../../theme';
 import { getErrorMessage } from './errorMessage';
 
-/** Explains, under a list row, why its action failed. */
-export function RowHint({ error }) {
+/** Explains, under a list row, why its action failed. Without an `error`, it shows `message`. */
+export function RowHint({ error, message }) {
   const { t } = useTranslation();
   const styles = useStyles();
 
-  if (!error) {
+  if (!error && !message) {
     return null;
   }
 
   return (
     <View style={styles.hint}>
-      <Hint message={getErrorMessage(t, error)} />
+      <Hint message={getErrorMessage(t, error) ?? message} />
     </View>
   );
 }

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { createFakeServices } from '../../../dev/fakes';
 import { createFakeServer } from '../../../dev/fakeServer/createFakeServer';
-import { SAMPLE_RECORDS } from '../../../dev/sampleData/sampleRecords';
+import { SAMPLE_RECORDS, SAMPLE_ROUTE } from '../../../dev/sampleData/sampleRecords';
 import { linkAccount, openLinkScreen, signIn } from '../../../dev/testing/accountActions';
 import { createSyncedDevice, EMAIL } from '../../../dev/testing/headlessDevice';
 import { renderOnboardedApp } from '../../../dev/testing/renderApp';
@@ -77,6 +77,31 @@ it('names the damaged item of a file', async () => {
   await pressButton('Choose a file');
 
   expect(screen.getByText(/Item 2 .* “data.comfort”. Nothing was changed/)).toBeOnTheScreen();
+});
+
+describe('a cloud export without a route that the server lost', () => {
+  beforeEach(async () => {
+    const tablet = await createSyncedDevice(server, [SAMPLE_ROUTE]);
+    await tablet.dispatch(registerRouteKey(generateRouteKey()));
+    await tablet.runSync();
+    server.removeBlob(EMAIL, SAMPLE_ROUTE);
+    await pressButton(/example.com/);
+    await pressButton(/Export cloud data/);
+  });
+
+  it('says that the file is incomplete', () => {
+    expect(screen.getByText(/missing one route or map note/)).toBeOnTheScreen();
+  });
+
+  it('says so again when the file is restored', async () => {
+    services.documents.setDocument({ content: services.sharing.sharedFiles[0].content });
+    await pressButton('Back');
+
+    await pressButton('Restore from a file');
+    await pressButton('Choose a file');
+
+    expect(screen.getByText(/One route or map note was already missing/)).toBeOnTheScreen();
+  });
 });
 
 describe('signing in to a different account', () => {

@@ -92,6 +92,11 @@ function parseJson(text) {
   }
 }
 
+/** Counts the records that the server had lost. Phone exports and older cloud exports list none. */
+export function countMissingRecords({ missingRecords }) {
+  return Array.isArray(missingRecords) ? missingRecords.length : 0;
+}
+
 /** Validates a phone or cloud export in full. Throws an ExportFileError. */
 export function parseExport(text) {
   assertExportSize(text.length);
@@ -123,5 +128,6 @@ export function parseExport(text) {
     routeKeyId: account?.routeKeyId,
     records: plainRecords.filter(record => !record.deleted),
     encryptedRecords,
+    missingCount: countMissingRecords(content),
   };
 }
