@@ -4,6 +4,7 @@ import { I18nextProvider } from 'react-i18next';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider, initialWindowMetrics } from 'react-native-safe-area-context';
 import { AppShell } from './AppShell';
+import { TimeZoneProvider } from './hooks/useTimeZone';
 import { createI18n } from './i18n/createI18n';
 import { RenderFailureScreen } from './screens/FailureScreen';
 import { ServicesContext } from './services/ServicesContext';
@@ -20,11 +21,13 @@ export function App({ services }) {
         <GestureHandlerRootView>
           <SafeAreaProvider initialMetrics={initialWindowMetrics}>
             <ThemeProvider>
-              <ErrorBoundary FallbackComponent={RenderFailureScreen}>
-                <StoreLoader>
-                  <AppShell />
-                </StoreLoader>
-              </ErrorBoundary>
+              <TimeZoneProvider>
+                <ErrorBoundary FallbackComponent={RenderFailureScreen}>
+                  <StoreLoader>
+                    <AppShell />
+                  </StoreLoader>
+                </ErrorBoundary>
+              </TimeZoneProvider>
             </ThemeProvider>
           </SafeAreaProvider>
         </GestureHandlerRootView>

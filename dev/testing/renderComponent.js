@@ -1,6 +1,7 @@
 import { renderAsync } from '@testing-library/react-native';
 import { I18nextProvider } from 'react-i18next';
 import { SheetHost } from '../../src/components/Sheet/SheetHost';
+import { TimeZoneProvider } from '../../src/hooks/useTimeZone';
 import { createI18n } from '../../src/i18n/createI18n';
 import { ServicesContext } from '../../src/services/ServicesContext';
 import { ThemeProvider } from '../../src/theme';
@@ -13,7 +14,9 @@ export async function renderComponent(element) {
     <ServicesContext value={services}>
       <I18nextProvider i18n={createI18n('US')}>
         <ThemeProvider>
-          <SheetHost>{element}</SheetHost>
+          <TimeZoneProvider>
+            <SheetHost>{element}</SheetHost>
+          </TimeZoneProvider>
         </ThemeProvider>
       </I18nextProvider>
     </ServicesContext>,

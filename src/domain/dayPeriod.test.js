@@ -8,5 +8,5 @@ it.each([
   ['18:00', 'evening'],
   ['23:59', 'evening'],
 ])('classifies %s as %s', (time, expected) => {
-  expect(getDayPeriod(new Date(`2027-01-09T${time}:00`))).toBe(expected);
+  expect(getDayPeriod(new Date(`2027-01-09T${time}+09:00`), 'Asia/Tokyo')).toBe(expected);
 });

@@ -1,5 +1,7 @@
 import { startOfDay } from 'date-fns/startOfDay';
 import { subDays } from 'date-fns/subDays';
+import { fromZonedTime } from 'date-fns-tz/fromZonedTime';
+import { toZonedTime } from 'date-fns-tz/toZonedTime';
 import { compareWithExpectations } from './comfortTrend';
 import { getLadderProgress } from './ladder';
 
@@ -14,9 +16,10 @@ const MAX_LISTED_REFLECTIONS = 50;
  * Collects what a summary of period reports. The input lists are newest first.
  * `startDate` is null for the period "all".
  */
-export function summarizePeriod({ period, now, ladder, reflections, exerciseSessions }) {
+export function summarizePeriod({ period, now, timeZone, ladder, reflections, exerciseSessions }) {
   const dayCount = DAY_COUNTS_BY_PERIOD[period];
-  const startDate = dayCount ? subDays(startOfDay(now), dayCount) : null;
+  const zonedToday = startOfDay(toZonedTime(now, timeZone));
+  const startDate = dayCount ? fromZonedTime(subDays(zonedToday, dayCount), timeZone) : null;
   const startTimestamp = startDate?.toISOString() ?? '';
   const isInPeriod = ({ startedAt }) => startedAt >= startTimestamp;
   const periodReflections = reflections.filter(isInPeriod);

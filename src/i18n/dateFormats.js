@@ -1,10 +1,13 @@
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { toZonedTime } from 'date-fns-tz/toZonedTime';
+import { getTimeOfDay } from '../domain/timeOfDay';
 
 const RELATIVE_DAY_KEYS = ['common:dates.today', 'common:dates.yesterday'];
 
 /** Returns English date and time formatters in the order and clock of the phone's region. */
-export function createDateFormats({ t, region, is24Hour }) {
+export function createDateFormats({ t, region, is24Hour, timeZone }) {
   const locale = `en-${region}`;
+  const toZonedDate = date => toZonedTime(new Date(date), timeZone);
 
   /** "Jan 9, 2027" */
   function formatDate(date) {
@@ -12,12 +15,13 @@ export function createDateFormats({ t, region, is24Hour }) {
       day: 'numeric',
       month: 'short',
       year: 'numeric',
+      timeZone,
     });
   }
 
   /** "Today", "Yesterday" or the date. */
   function formatDay(date, now = new Date()) {
-    const key = RELATIVE_DAY_KEYS[differenceInCalendarDays(now, date)];
+    const key = RELATIVE_DAY_KEYS[differenceInCalendarDays(toZonedDate(now), toZonedDate(date))];
     return key ? t(key) : formatDate(date);
   }
 
@@ -34,5 +38,10 @@ export function createDateFormats({ t, region, is24Hour }) {
     });
   }
 
-  return { formatDate, formatDay, formatTimeOfDay };
+  /** Formats the time of day of an instant. */
+  function formatTime(date) {
+    return formatTimeOfDay(getTimeOfDay(toZonedDate(date)));
+  }
+
+  return { formatDate, formatDay, formatTime, formatTimeOfDay };
 }

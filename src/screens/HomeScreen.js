@@ -7,6 +7,7 @@ import { Screen } from '../components/Screen/Screen';
 import { TabHeader } from '../components/Screen/TabHeader';
 import { getDayPeriod } from '../domain/dayPeriod';
 import { useNow } from '../hooks/useNow';
+import { useTimeZone } from '../hooks/useTimeZone';
 import { selectFollowUpSession } from '../store/followUp';
 import { selectNextDrive } from '../store/ladderSelectors';
 import { SupportList } from './Drive/SupportList';
@@ -21,6 +22,7 @@ import { TipCard } from './Tips/TipCard';
 export function HomeScreen({ navigation }) {
   const { t } = useTranslation('home');
   const now = useNow();
+  const timeZone = useTimeZone();
   const nextDrive = useSelector(selectNextDrive);
   const followUpSession = useSelector(selectFollowUpSession);
   const { panicHelp } = useSupportActions();
@@ -29,7 +31,7 @@ export function HomeScreen({ navigation }) {
   return (
     <Screen key={followUpSession?.id}>
       <TabHeader
-        title={<AccentedText i18nKey={`home:greetings.${getDayPeriod(now)}`} />}
+        title={<AccentedText i18nKey={`home:greetings.${getDayPeriod(now, timeZone)}`} />}
         subtitle={t('subtitle')}
         actions={
           <IconButton

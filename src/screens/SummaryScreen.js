@@ -12,6 +12,7 @@ import { SwitchRow } from '../components/SwitchRow';
 import { summarizePeriod, SUMMARY_PERIODS } from '../domain/summary';
 import { useDateFormats } from '../hooks/useDateFormats';
 import { useNow } from '../hooks/useNow';
+import { useTimeZone } from '../hooks/useTimeZone';
 import { selectLadder } from '../store/ladderSelectors';
 import { selectReflections } from '../store/progressSelectors';
 import { selectExerciseSessions, selectProfile } from '../store/selectors';
@@ -22,6 +23,7 @@ import { buildSummaryDocument, formatSummaryText } from './Summary/summaryText';
 export function SummaryScreen() {
   const { t } = useTranslation('progress');
   const now = useNow();
+  const timeZone = useTimeZone();
   const { formatDate } = useDateFormats();
   const profile = useSelector(selectProfile);
   const ladder = useSelector(selectLadder);
@@ -29,7 +31,7 @@ export function SummaryScreen() {
   const exerciseSessions = useSelector(selectExerciseSessions);
   const [period, setPeriod] = useState('month');
   const [includesNotes, setIncludesNotes] = useState(false);
-  const summary = summarizePeriod({ period, now, ladder, reflections, exerciseSessions });
+  const summary = summarizePeriod({ period, now, timeZone, ladder, reflections, exerciseSessions });
   const summaryDocument = buildSummaryDocument(
     { t, formatDate },
     { summary, profile, includesNotes },

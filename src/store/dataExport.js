@@ -1,4 +1,5 @@
 import { lightFormat } from 'date-fns/lightFormat';
+import { toZonedTime } from 'date-fns-tz/toZonedTime';
 
 import { readAllRecords } from '../data/recordRepository';
 import { toSyncRecord } from '../data/recordTypes';
@@ -23,9 +24,10 @@ import { restoreCommitted } from './syncSlice';
 // Years of history arrive as one response of several megabytes.
 const CLOUD_EXPORT_TIMEOUT_MS = 180_000;
 
-function shareExport(sharing, namePrefix, content) {
+function shareExport({ locale, sharing }, namePrefix, content) {
+  const zonedNow = toZonedTime(new Date(), locale.getTimeZone());
   return sharing.shareFile({
-    name: `${namePrefix}-${lightFormat(new Date(), 'yyyy-MM-dd')}.json`,
+    name: `${namePrefix}-${lightFormat(zonedNow, 'yyyy-MM-dd')}.json`,
     mimeType: 'application/json',
     content: serializeExport(content),
   });
@@ -43,7 +45,7 @@ export function shareLocalExport() {
       account: { accountUid: accountId, lastSyncAt, routeSyncOn: selectIsRouteSyncOn(state) },
       exportedAt: new Date().toISOString(),
     });
-    await shareExport(services.sharing, 'layby-export', content);
+    await shareExport(services, 'layby-export', content);
   };
 }
 
@@ -63,7 +65,7 @@ export function shareCloudExport() {
       await dispatch(runSync());
       content = await dispatch(fetchCloudExport());
     }
-    await shareExport(services.sharing, 'layby-cloud-export', content);
+    await shareExport(services, 'layby-cloud-export', content);
     return { missingCount: countMissingRecords(content) };
   };
 }

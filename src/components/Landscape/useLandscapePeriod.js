@@ -1,8 +1,10 @@
 import { getDayPeriod } from '../../domain/dayPeriod';
 import { useNow } from '../../hooks/useNow';
+import { useTimeZone } from '../../hooks/useTimeZone';
 
 /** Returns the time of day that the landscape of situation shows. */
 export function useLandscapePeriod(situation) {
   const now = useNow();
-  return situation === 'night' ? 'evening' : getDayPeriod(now);
+  const timeZone = useTimeZone();
+  return situation === 'night' ? 'evening' : getDayPeriod(now, timeZone);
 }

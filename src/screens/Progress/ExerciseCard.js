@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { Card } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
 import { EXERCISE_DURATIONS_S } from '../../domain/breathing';
-import { getTimeOfDay } from '../../domain/timeOfDay';
 import { useDateFormats } from '../../hooks/useDateFormats';
 import { joinFacts } from '../../i18n/unitFormats';
 
@@ -15,7 +14,7 @@ const BADGES_BY_KIND = {
 
 export function ExerciseCard({ session: { kind, startedAt, secondsDone } }) {
   const { t } = useTranslation('progress');
-  const { formatDay, formatTimeOfDay } = useDateFormats();
+  const { formatDay, formatTime } = useDateFormats();
   const isPartial = secondsDone < EXERCISE_DURATIONS_S[kind];
 
   return (
@@ -26,7 +25,7 @@ export function ExerciseCard({ session: { kind, startedAt, secondsDone } }) {
         title={t(`home:exercises.${kind}.title`)}
         subtitle={joinFacts([
           formatDay(startedAt),
-          formatTimeOfDay(getTimeOfDay(startedAt)),
+          formatTime(startedAt),
           isPartial && t('history.seconds', { count: secondsDone }),
         ])}
       />

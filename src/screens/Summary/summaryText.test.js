@@ -5,7 +5,7 @@ import { createI18n } from '../../i18n/createI18n';
 import { createDateFormats } from '../../i18n/dateFormats';
 import { buildSummaryDocument, formatSummaryText } from './summaryText';
 
-const NOW = new Date(2027, 0, 9, 9);
+const NOW = new Date('2027-01-09T09:00Z');
 
 function createReflection(ageDays, fields) {
   return {
@@ -19,11 +19,11 @@ function createReflection(ageDays, fields) {
   };
 }
 
-function createText({ period = 'month', includesNotes = false, ...lists }) {
+function createText({ period = 'month', includesNotes = false, timeZone = 'UTC', ...lists }) {
   const { t } = createI18n('US');
-  const { formatDate } = createDateFormats({ t, region: 'US' });
+  const { formatDate } = createDateFormats({ t, region: 'US', timeZone });
   const emptyLists = { ladder: [], reflections: [], exerciseSessions: [] };
-  const summary = summarizePeriod({ period, now: NOW, ...emptyLists, ...lists });
+  const summary = summarizePeriod({ period, now: NOW, timeZone, ...emptyLists, ...lists });
   const profile = { situations: ['bridges', 'rain'], goals: ['Visit Dad'] };
   return formatSummaryText(
     buildSummaryDocument({ t, formatDate }, { summary, profile, includesNotes }),

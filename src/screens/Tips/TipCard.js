@@ -1,4 +1,5 @@
 import { getDayOfYear } from 'date-fns/getDayOfYear';
+import { toZonedTime } from 'date-fns-tz/toZonedTime';
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
@@ -6,6 +7,7 @@ import { AppText } from '../../components/AppText';
 import { TIPS } from '../../content/tips';
 import { pickTip } from '../../domain/tips';
 import { useNow } from '../../hooks/useNow';
+import { useTimeZone } from '../../hooks/useTimeZone';
 import { selectSituations } from '../../store/ladderSelectors';
 import { InfoCard } from '../../components/InfoCard';
 
@@ -13,7 +15,8 @@ import { InfoCard } from '../../components/InfoCard';
 export function TipCard({ step, rotationOffset = 0, onOpen }) {
   const { t } = useTranslation('tips');
   const situations = useSelector(selectSituations);
-  const rotationIndex = getDayOfYear(useNow()) + rotationOffset;
+  const zonedNow = toZonedTime(useNow(), useTimeZone());
+  const rotationIndex = getDayOfYear(zonedNow) + rotationOffset;
   const tip = pickTip({ tips: TIPS, step, situations, rotationIndex });
 
   if (!tip) {

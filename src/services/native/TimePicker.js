@@ -1,16 +1,17 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import { lightFormat } from 'date-fns/lightFormat';
 import { useEffect, useEffectEvent } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 
-// The picker takes a Date. Today's could have a daylight saving transition that skips an hour.
+// The picker exchanges instants. In local time they would be off after a change of time zone,
+// which the picker follows and Date in Hermes does not.
+const PICKER_TIME_ZONE = 'UTC';
+
 function parseTime(time) {
-  const [hours, minutes] = time.split(':').map(Number);
-  return new Date(new Date().getFullYear(), 0, 15, hours, minutes);
+  return new Date(`2000-01-01T${time}:00Z`);
 }
 
 function formatTime(date) {
-  return lightFormat(date, 'HH:mm');
+  return date.toISOString().split('T')[1].slice(0, 'HH:mm'.length);
 }
 
 // The wheel takes its 12 or 24 hour format from the system.
@@ -20,6 +21,7 @@ function IosTimeWheel({ value, colorScheme, accessibilityLabel, onChange }) {
       mode="time"
       display="spinner"
       value={parseTime(value)}
+      timeZoneName={PICKER_TIME_ZONE}
       themeVariant={colorScheme}
       accessibilityLabel={accessibilityLabel}
       onValueChange={(_event, date) => onChange(formatTime(date))}
@@ -40,6 +42,7 @@ function AndroidTimeDialog({ value, is24Hour, onChange, onClose }) {
     DateTimePickerAndroid.open({
       mode: 'time',
       value: parseTime(value),
+      timeZoneName: PICKER_TIME_ZONE,
       is24Hour,
       onValueChange: (_event, date) => handleValueChange(date),
       onDismiss: () => handleClose(),

@@ -10,7 +10,7 @@ jest.mock('@react-native-community/datetimepicker', () => ({
   DateTimePickerAndroid: { open: jest.fn(), dismiss: jest.fn() },
 }));
 
-const PICKED_DATE = new Date(2027, 0, 15, 7, 5);
+const PICKED_DATE = new Date('2000-01-01T07:05Z');
 
 const props = {
   value: '22:30',
@@ -29,7 +29,8 @@ describe('on iOS', () => {
 
     const wheelProps = screen.getByLabelText('Start time').props;
     expect(wheelProps).toMatchObject({ mode: 'time', displayIOS: 'spinner', themeVariant: 'dark' });
-    expect(new Date(wheelProps.date).toTimeString()).toMatch(/^22:30/);
+    expect(wheelProps.timeZoneName).toBe('UTC');
+    expect(new Date(wheelProps.date).toISOString()).toMatch(/T22:30/);
   });
 
   it('reports a change as HH:mm', () => {
@@ -54,8 +55,8 @@ describe('on Android', () => {
   afterEach(() => replacedPlatform.restore());
 
   it('opens the dialog at value on mount', () => {
-    expect(getDialogOptions()).toMatchObject({ mode: 'time', is24Hour: true });
-    expect(getDialogOptions().value.toTimeString()).toMatch(/^22:30/);
+    expect(getDialogOptions()).toMatchObject({ mode: 'time', is24Hour: true, timeZoneName: 'UTC' });
+    expect(getDialogOptions().value.toISOString()).toMatch(/T22:30/);
   });
 
   it('reports the confirmed time and closes', () => {
