@@ -3,8 +3,8 @@ import { AvoidanceSummary } from './RouteOptions/AvoidanceSummary';
 import { MatchNotice } from './RouteOptions/MatchNotice';
 import { RouteMap } from './Routes/Map/RouteMap';
 import { MapScreen } from './Routes/MapScreen';
-import { RouteFooter } from './Routes/RouteFooter';
 import { RouteOptionCard } from './Routes/RouteOptionCard';
+import { useRouteFooter } from './Routes/useRouteFooter';
 import { useRouteNotes } from './Routes/useRouteNotes';
 import { useSelectedRoute } from './Routes/useSelectedRoute';
 
@@ -13,6 +13,7 @@ export function RouteOptionsScreen({ navigation, route: { params } }) {
   const { routes } = params;
   const [selectedRoute, selectRoute] = useSelectedRoute(routes);
   const { notes, addNoteAt, noteSheet } = useRouteNotes(selectedRoute);
+  const { footer, footerSheets } = useRouteFooter({ route: selectedRoute });
 
   return (
     <>
@@ -49,9 +50,10 @@ export function RouteOptionsScreen({ navigation, route: { params } }) {
             onPreview={() => navigation.navigate('RoutePreview', { route })}
           />
         )}
-        footer={<RouteFooter route={selectedRoute} />}
+        footer={footer}
       />
       {noteSheet}
+      {footerSheets}
     </>
   );
 }

@@ -12,8 +12,8 @@ import { selectPracticeOrigin } from '../../store/planner';
 import { RouteMap } from '../Routes/Map/RouteMap';
 import { DEFAULT_MAP_RATIO, MapScreen } from '../Routes/MapScreen';
 import { PrivacyNotice } from '../Routes/PrivacyNotice';
-import { RouteFooter } from '../Routes/RouteFooter';
 import { RouteOptionCard } from '../Routes/RouteOptionCard';
+import { useRouteFooter } from '../Routes/useRouteFooter';
 import { useSelectedRoute } from '../Routes/useSelectedRoute';
 import { LoopForm } from './LoopForm';
 
@@ -26,6 +26,11 @@ export function LoopSearch({ situation, targetFeature, step }) {
   const request = { origin, situation, targetDurationS, targetFeature };
   const search = usePracticeRoutes(request);
   const [selectedRoute, selectRoute] = useSelectedRoute(search.routes);
+  const { footer, footerSheets } = useRouteFooter({
+    route: selectedRoute,
+    step,
+    onAttached: navigation.goBack,
+  });
   const form = <LoopForm request={request} search={search} onDurationChange={setTargetDurationS} />;
 
   if (!selectedRoute) {
@@ -50,24 +55,25 @@ export function LoopSearch({ situation, targetFeature, step }) {
     );
   }
   return (
-    <MapScreen
-      map={<RouteMap route={selectedRoute} options={search.routes} onSelectOption={selectRoute} />}
-      header={form}
-      data={search.isSearching ? [] : search.routes}
-      renderItem={({ item: route }) => (
-        <RouteOptionCard
-          route={route}
-          viaName={getLoopLandmark(route, request)}
-          isSelected={route === selectedRoute}
-          onSelect={() => selectRoute(route)}
-          onPreview={() => navigation.navigate('RoutePreview', { route, stepId: step?.id })}
-        />
-      )}
-      footer={
-        search.isSearching ? null : (
-          <RouteFooter route={selectedRoute} step={step} onAttached={navigation.goBack} />
-        )
-      }
-    />
+    <>
+      <MapScreen
+        map={
+          <RouteMap route={selectedRoute} options={search.routes} onSelectOption={selectRoute} />
+        }
+        header={form}
+        data={search.isSearching ? [] : search.routes}
+        renderItem={({ item: route }) => (
+          <RouteOptionCard
+            route={route}
+            viaName={getLoopLandmark(route, request)}
+            isSelected={route === selectedRoute}
+            onSelect={() => selectRoute(route)}
+            onPreview={() => navigation.navigate('RoutePreview', { route, stepId: step?.id })}
+          />
+        )}
+        footer={search.isSearching ? null : footer}
+      />
+      {footerSheets}
+    </>
   );
 }

@@ -10,8 +10,8 @@ import { selectSavedRoute } from '../../store/savedRoutes';
 import { useTheme } from '../../theme';
 import { RouteMap } from '../Routes/Map/RouteMap';
 import { MapScreen } from '../Routes/MapScreen';
-import { RouteFooter } from '../Routes/RouteFooter';
 import { RouteMenuButton } from '../Routes/RouteMenuButton';
+import { useRouteFooter } from '../Routes/useRouteFooter';
 import { useRouteNotes } from '../Routes/useRouteNotes';
 import { LongestStretchCard } from './LongestStretchCard';
 import { PreviewHeader } from './PreviewHeader';
@@ -37,9 +37,11 @@ export function RoutePreview({ route, step }) {
   const [selectedRowId, setSelectedRowId] = useState(null);
   const selectedRow = [longestStretch, ...rows].find(row => row?.id === selectedRowId);
   const scrollProps = useScrollToRow(visibleRows.indexOf(selectedRow));
-  const footer = (
-    <RouteFooter route={route} step={step} onAttached={() => navigation.pop(DEPTH_ABOVE_STEP)} />
-  );
+  const { footer, footerSheets } = useRouteFooter({
+    route,
+    step,
+    onAttached: () => navigation.pop(DEPTH_ABOVE_STEP),
+  });
 
   function handleToggleRow({ id }) {
     setSelectedRowId(id === selectedRowId ? null : id);
@@ -98,6 +100,7 @@ export function RoutePreview({ route, step }) {
         {...scrollProps}
       />
       {noteSheet}
+      {footerSheets}
     </>
   );
 }
