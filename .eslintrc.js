@@ -87,7 +87,7 @@ module.exports = {
   },
   overrides: [
     { files: ['*.mjs'], parserOptions: { ecmaVersion: 'latest' } },
-    { files: [...TEST_FILES, 'dev/**'], env: { jest: true, node: true } },
+    { files: [...TEST_FILES, 'dev/**', 'scripts/**'], env: { jest: true, node: true } },
     { files: ['dev/preview/**', 'e2e/**'], env: { browser: true, node: true } },
     {
       files: ['src/**/*.js'],
