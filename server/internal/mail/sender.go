@@ -83,8 +83,18 @@ func getClientOptions(server config.SMTPServer) []gomail.Option {
 		options = append(options, gomail.WithTLSPolicy(gomail.NoTLS))
 	}
 	if server.Username != "" {
-		options = append(options, gomail.WithSMTPAuth(gomail.SMTPAuthAutoDiscover),
+		options = append(options, getAuthOption(server),
 			gomail.WithUsername(server.Username), gomail.WithPassword(server.Password))
 	}
 	return options
+}
+
+// Without TLS, auto-discovery excludes PLAIN and LOGIN, which may be all that a local relay offers.
+// go-mail still refuses both unless the host is localhost.
+func getAuthOption(server config.SMTPServer) gomail.Option {
+	if server.Scheme != config.SchemePlaintext {
+		return gomail.WithSMTPAuth(gomail.SMTPAuthAutoDiscover)
+	}
+	return gomail.WithOpportunisticSMTPAuth(gomail.SMTPAuthSCRAMSHA256, gomail.SMTPAuthSCRAMSHA1,
+		gomail.SMTPAuthNTLM, gomail.SMTPAuthCramMD5, gomail.SMTPAuthPlain, gomail.SMTPAuthLogin)
 }
