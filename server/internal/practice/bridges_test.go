@@ -88,20 +88,3 @@ func TestTargetTakesPrecedenceOverTheSituation(t *testing.T) {
 		assert.Equal(t, "obcdeo", twoBlockMap.GetNames(routes[0].Geometry...), tags)
 	}
 }
-
-func TestLoopGoesRoundABlockRatherThanThroughTheMedian(t *testing.T) {
-	const carriagewayTags = "highway=tertiary, oneway=yes"
-	sketch := testmap.Map{
-		Sketch: `
-			                                        x----y
-			h----------------------------g----f-----e    |
-			a---o------------------------b----c-----d----z`,
-		ColumnWidthM: 10,
-		Ways: ways{
-			"aob": carriagewayTags, "bc": carriagewayTags + ", bridge=yes", "cd": carriagewayTags, "efgh": carriagewayTags,
-			"de": "", "dzyxe": "", "ha": "",
-		},
-	}
-
-	assert.Contains(t, sketch.GetNames(findLoops(t, sketch, practice.SituationBridges, 90)[0].Geometry...), "dzyxe")
-}

@@ -11,7 +11,7 @@ import (
 const (
 	// A loop under minDurationRatio of the requested duration gets another detour, up to maxDetourCount.
 	minDurationRatio = 0.85
-	maxDetourCount   = 4
+	maxDetourCount   = 2
 	// Penalties included, a detour may take maxDetourRatio of the remaining time, and its first leg detourReachRatio.
 	maxDetourRatio   = 1.4
 	detourReachRatio = 0.8

@@ -2,7 +2,7 @@
 //
 // A loop is built around a passage: the few edges that hold the feature. Two trees, from and to the
 // origin, give the shortest loop through each passage. The best of those are extended to the
-// requested duration, and then simplified until a navigator can follow them.
+// requested duration, simplified until a navigator can follow them, and widened if that left them short.
 package practice
 
 import (
@@ -34,18 +34,24 @@ type Finder struct {
 	// mappedFeatures has every feature of the map's roads and turns.
 	mappedFeatures                      roadgraph.FeatureSet
 	ordinaryRoads, quietRoads, litRoads *roadProfile
+	uTurns                              *uTurnDetector
+	// isViaCandidate is indexed by SegmentID.
+	isViaCandidate []bool
 }
 
 // NewFinder prepares the penalties of router's edges.
 func NewFinder(router *routing.Router) *Finder {
 	graph := router.Graph()
-	uTurnPenalties := buildUTurnPenalties(graph)
+	uTurns := newUTurnDetector(graph)
+	uTurnPenalties := uTurns.buildPenalties()
 	finder := &Finder{
-		router:        router,
-		graph:         graph,
-		ordinaryRoads: newRoadProfile(graph, uTurnPenalties, getOrdinaryRoadRatio, 1),
-		quietRoads:    newRoadProfile(graph, uTurnPenalties, getQuietRoadRatio, quietReachFactor),
-		litRoads:      newRoadProfile(graph, uTurnPenalties, getLitRoadRatio, quietReachFactor+unlitRatio),
+		router:         router,
+		graph:          graph,
+		uTurns:         uTurns,
+		isViaCandidate: findViaCandidates(graph),
+		ordinaryRoads:  newRoadProfile(graph, uTurnPenalties, getOrdinaryRoadRatio, 1),
+		quietRoads:     newRoadProfile(graph, uTurnPenalties, getQuietRoadRatio, quietReachFactor),
+		litRoads:       newRoadProfile(graph, uTurnPenalties, getLitRoadRatio, quietReachFactor+unlitRatio),
 	}
 	for _, road := range graph.Roads {
 		finder.mappedFeatures |= road.Features
@@ -63,14 +69,5 @@ func (f *Finder) FindLoops(ctx context.Context, request Request) ([]routing.Rout
 		return nil, &routing.WaypointError{Err: err}
 	}
 	s := &search{f, ctx, origin, request.TargetDurationS}
-	goals, roads := s.listGoals(request), f.getRoadProfile(request)
-	routes, err := s.findRoutes(goals, roads)
-	if err != nil || roads == f.ordinaryRoads || fitsNavigatorLink(routes[0]) {
-		return routes, err
-	}
-	// A long drive on back streets needs more via points than one that also uses through roads.
-	if ordinaryRoutes, err := s.findRoutes(goals, f.ordinaryRoads); err != nil || fitsNavigatorLink(ordinaryRoutes[0]) {
-		return ordinaryRoutes, err
-	}
-	return routes, nil
+	return s.findRoutes(s.listGoals(request), f.getRoadProfile(request))
 }

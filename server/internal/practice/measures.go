@@ -19,9 +19,20 @@ const (
 type measures struct {
 	durationS, lengthM, penaltyS float64
 	exposureM, confinedM         float64
+	featureCount, uTurnCount     int
 	roadChangeCount              int
 	// previousEdge is the last edge measured, since a U-turn can span two runs.
 	previousEdge roadgraph.EdgeID
+}
+
+// addsNoExposure compares each kind of exposure on its own, so that one cannot pay for another.
+func addsNoExposure(before, after measures) bool {
+	return after.featureCount <= before.featureCount && after.uTurnCount <= before.uTurnCount && addsNoConfinement(before, after)
+}
+
+// addsNoConfinement allows a metre for rounding.
+func addsNoConfinement(before, after measures) bool {
+	return after.confinedM < before.confinedM+1
 }
 
 func (p *planner) addMeasures(m measures, edges []roadgraph.EdgeID) measures {
@@ -39,9 +50,13 @@ func (p *planner) addMeasures(m measures, edges []roadgraph.EdgeID) measures {
 		switch entered := turn.Features | nextRoad.Features&^road.Features; {
 		case entered.HasAny(confiningFeatures):
 			m.exposureM += confiningExposureM
+			m.featureCount++
 		case entered.HasAny(junctionFeatures):
 			m.exposureM += junctionExposureM
-		case endsInUTurn(p.graph, m.previousEdge, edge, next):
+			m.featureCount++
+		}
+		if p.uTurns.endsInUTurn(m.previousEdge, edge, next) {
+			m.uTurnCount++
 			m.exposureM += uTurnExposureM
 		}
 		if road != nextRoad && (road.Name != nextRoad.Name || road.Name == "") {

@@ -15,6 +15,9 @@ const (
 
 // orderRoutes puts the least exposure first, and leaves out a near copy of an earlier loop.
 func (p *planner) orderRoutes(loops []describedLoop) []routing.Route {
+	loops = removeUnlessAll(loops, func(l describedLoop) bool { return !fitsNavigatorLink(l.route) })
+	loops = removeUnlessAll(loops, func(l describedLoop) bool { return l.hasAddedFeature })
+	loops = removeUnlessAll(loops, func(l describedLoop) bool { return l.uTurnCount > 0 })
 	if len(loops) > 1 && (p.goal.feature == 0 || p.goal.feature == roadgraph.Parking) {
 		loops = p.removeInferior(loops)
 	}
@@ -36,13 +39,17 @@ func (p *planner) orderRoutes(loops []describedLoop) []routing.Route {
 	return routes
 }
 
-// removeInferior keeps the loops that are about as good as the best. Any car park or quiet street
-// will do, so one that takes more exposure or too many via points can be avoided.
-func (p *planner) removeInferior(loops []describedLoop) []describedLoop {
-	hasTooManyViaPoints := func(l describedLoop) bool { return !fitsNavigatorLink(l.route) }
-	if fitting := slices.DeleteFunc(slices.Clone(loops), hasTooManyViaPoints); len(fitting) > 0 {
-		loops = fitting
+// removeUnlessAll leaves out the loops that have a defect, unless all of them do.
+func removeUnlessAll(loops []describedLoop, hasDefect func(describedLoop) bool) []describedLoop {
+	if remaining := slices.DeleteFunc(slices.Clone(loops), hasDefect); len(remaining) > 0 {
+		return remaining
 	}
+	return loops
+}
+
+// removeInferior keeps the loops that are about as good as the best. Any car park or quiet street
+// will do, so one that takes more exposure can be avoided.
+func (p *planner) removeInferior(loops []describedLoop) []describedLoop {
 	best := slices.MinFunc(loops, func(a, b describedLoop) int { return cmp.Compare(p.getFullCost(a.loop), p.getFullCost(b.loop)) })
 	return slices.DeleteFunc(loops, func(l describedLoop) bool {
 		return l.exposureM > best.exposureM || p.getFullCost(l.loop) > p.getFullCost(best.loop)+maxCostDifference

@@ -16,22 +16,13 @@ type planner struct {
 	goal goal
 }
 
-// loop is a drive from the origin to the origin.
-type loop struct {
-	measures
-	edges   []roadgraph.EdgeID
-	passage passage
-	// edges[:fixedCount] reach to the end of the passage or beyond; an extension replaces the rest.
-	fixedCount int
-}
-
 func (p *planner) planRoutes() ([]routing.Route, error) {
 	loops, err := mapConcurrently(p.selectLoops(), func(shortest loop) (describedLoop, error) {
 		extended, err := p.extendLoop(shortest)
 		if err != nil {
 			return describedLoop{}, err
 		}
-		return p.describeLoop(extended)
+		return p.describeLoop(p.removeUTurns(extended))
 	})
 	if err != nil {
 		return nil, err

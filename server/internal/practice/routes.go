@@ -11,15 +11,17 @@ import (
 type describedLoop struct {
 	loop
 	route routing.Route
+	// hasAddedFeature is true when fitting the via points took a feature that the planned loop avoided.
+	hasAddedFeature bool
 }
 
-// describeLoop simplifies l and builds its route.
+// describeLoop fits l to a navigator and builds its route.
 func (p *planner) describeLoop(l loop) (describedLoop, error) {
 	route, err := p.buildRoute(l)
 	if err != nil {
 		return describedLoop{}, err
 	}
-	guided := p.simplifyLoop(p.addCarParkViaPoint(p.locateViaPoints(l, route.ViaPoints)))
+	guided := p.widenLoop(p.simplifyLoop(p.addCarParkViaPoint(p.locateViaPoints(l, route.ViaPoints))))
 	if !slices.Equal(guided.edges, l.edges) {
 		if route, err = p.buildRoute(guided.loop); err != nil {
 			return describedLoop{}, err
@@ -39,7 +41,7 @@ func (p *planner) describeLoop(l loop) (describedLoop, error) {
 		)
 		slices.SortStableFunc(route.Features, func(a, b routing.Feature) int { return cmp.Compare(a.OffsetM, b.OffsetM) })
 	}
-	return describedLoop{guided.loop, route}, nil
+	return describedLoop{guided.loop, route, guided.featureCount > l.featureCount}, nil
 }
 
 func (p *planner) buildRoute(l loop) (routing.Route, error) {

@@ -2,62 +2,41 @@ package practice
 
 import (
 	"math"
-	"slices"
 
 	"layby/internal/roadgraph"
 	"layby/internal/routing"
 )
 
 const (
-	// Google Maps takes at most maxViaPointCount waypoints.
-	maxViaPointCount = 9
-	// A loop is not cut to less than minSimplifiedRatio of its duration to save via points.
-	minSimplifiedRatio = 0.7
-	maxRemovedCount    = 2
+	maxRemovedCount = 2
+	// A removal that adds more than maxRemovalCost competes with merging two via points into one.
+	maxRemovalCost = 0.2
+	// maxFailedMergeCount bounds the time spent on a loop whose via points are all needed.
+	maxFailedMergeCount = 12
+	maxMergeGainS       = 60
 )
 
-// shortcutCache holds the result of findShortcut for each pair of edges.
-type shortcutCache map[[2]roadgraph.EdgeID][]roadgraph.EdgeID
-
-// guidedLoop is a loop with the via points that hold a navigator to it.
-type guidedLoop struct {
-	loop
-	// viaIndexes are the ascending indexes of the edges whose midpoints are via points.
-	viaIndexes []int
+// simplifier removes the via points of one loop, and lets it follow the navigator's own route there.
+type simplifier struct {
+	*planner
+	shortcuts     map[sectionKey][]roadgraph.EdgeID
+	isUnmergeable map[sectionKey]bool
 }
 
-func fitsNavigatorLink(route routing.Route) bool {
-	return len(route.ViaPoints) <= maxViaPointCount
-}
-
-// locateViaPoints converts the via points of l's route to indexes.
-func (p *planner) locateViaPoints(l loop, viaPoints []routing.ViaPoint) guidedLoop {
-	guided := guidedLoop{loop: l}
-	endOffsetM := p.measureFromOrigin(l.edges[:1]).lengthM
-	for index, edge := range l.edges {
-		endOffsetM += float64(p.graph.GetSegment(edge).LengthM)
-		if len(viaPoints) > 0 && viaPoints[0].OffsetM < endOffsetM {
-			guided.viaIndexes, viaPoints = append(guided.viaIndexes, index), viaPoints[1:]
-		}
-	}
-	return guided
-}
-
-// simplifyLoop removes via points, cheapest first, and lets the loop follow the navigator's own route
-// there. It does so while there are too many of them, or while that improves a loop that is too long.
-// It returns l unchanged when the via points cannot be made to fit.
+// simplifyLoop removes via points while there are too many of them, or while that improves a loop
+// that is too long. It returns l unchanged when the via points cannot be made to fit.
 func (p *planner) simplifyLoop(l guidedLoop) guidedLoop {
-	shortcuts := shortcutCache{}
+	s := simplifier{p, map[sectionKey][]roadgraph.EdgeID{}, map[sectionKey]bool{}}
 	current := l
 	for len(current.viaIndexes) > maxViaPointCount {
-		best, isFound := p.findBestRemoval(current, shortcuts)
-		if !isFound || best.durationS < minSimplifiedRatio*min(l.durationS, p.targetDurationS) {
+		reduced, isFound := s.reduceViaPoints(current)
+		if !isFound {
 			return l
 		}
-		current = best
+		current = reduced
 	}
 	for current.durationS > maxDurationRatio*p.targetDurationS {
-		best, isFound := p.findBestRemoval(current, shortcuts)
+		best, isFound := s.findBestRemoval(current, addsNoExposure)
 		if !isFound || p.getFullCost(best.loop) >= p.getFullCost(current.loop) {
 			break
 		}
@@ -66,16 +45,49 @@ func (p *planner) simplifyLoop(l guidedLoop) guidedLoop {
 	return current
 }
 
+// reduceViaPoints returns l with fewer via points. Only as the last resort does it add a junction feature or a U-turn.
+func (s simplifier) reduceViaPoints(l guidedLoop) (guidedLoop, bool) {
+	removal, hasRemoval := s.findBestRemoval(l, addsNoExposure)
+	if hasRemoval && s.getCost(removal.measures) <= s.getCost(l.measures)+maxRemovalCost {
+		return removal, true
+	}
+	merged, isMerged := s.mergeViaPoints(l)
+	switch {
+	case isMerged && (!hasRemoval || s.getCost(merged.measures) < s.getCost(removal.measures)):
+		return merged, true
+	case hasRemoval:
+		return removal, true
+	default:
+		return s.findBestRemoval(l, addsNoConfinement)
+	}
+}
+
+// mergeViaPoints replaces the nearest two via points that it can with one.
+func (s simplifier) mergeViaPoints(l guidedLoop) (guidedLoop, bool) {
+	for _, current := range s.listReroutableSections(l, 2) {
+		if s.isUnmergeable[l.getKey(current)] || len(s.isUnmergeable) >= maxFailedMergeCount {
+			continue
+		}
+		if result, isFound := s.rerouteSection(l, current, maxMergeGainS); isFound {
+			return result, true
+		}
+		s.isUnmergeable[l.getKey(current)] = true
+	}
+	return guidedLoop{}, false
+}
+
 // findBestRemoval tries removing each run of up to maxRemovedCount via points, since a detour often needs two.
-func (p *planner) findBestRemoval(l guidedLoop, shortcuts shortcutCache) (best guidedLoop, isFound bool) {
+func (s simplifier) findBestRemoval(l guidedLoop, isAccepted func(before, after measures) bool) (best guidedLoop, isFound bool) {
 	bestCost := math.Inf(1)
-	for start := range l.viaIndexes {
-		for end := start + 1; end <= min(start+maxRemovedCount, len(l.viaIndexes)); end++ {
-			candidate, isValid := p.removeViaPoints(l, start, end, shortcuts)
-			if !isValid {
+	for viaCount := 1; viaCount <= maxRemovedCount; viaCount++ {
+		for _, current := range l.listSections(viaCount) {
+			shortcut := s.findShortcut(l, current)
+			if !l.canReplace(current, shortcut) {
 				continue
 			}
-			if costPerPoint := (p.getCost(candidate.measures) - p.getCost(l.measures)) / float64(end-start); costPerPoint < bestCost {
+			candidate := s.replaceSection(l, current, shortcut)
+			costPerPoint := (s.getCost(candidate.measures) - s.getCost(l.measures)) / float64(viaCount)
+			if costPerPoint < bestCost && isAccepted(l.measures, candidate.measures) && containsRun(candidate.edges, l.passage.edges) {
 				best, bestCost, isFound = candidate, costPerPoint, true
 			}
 		}
@@ -83,48 +95,19 @@ func (p *planner) findBestRemoval(l guidedLoop, shortcuts shortcutCache) (best g
 	return best, isFound
 }
 
-// removeViaPoints joins the neighbours of l.viaIndexes[start:end] by the fastest path. The result is
-// valid if it keeps the passage and adds no confining feature.
-func (p *planner) removeViaPoints(l guidedLoop, start, end int, shortcuts shortcutCache) (guidedLoop, bool) {
-	stops := slices.Concat([]int{0}, l.viaIndexes, []int{len(l.edges) - 1})
-	from, to := stops[start], stops[end+1]
-	ends := [2]roadgraph.EdgeID{l.edges[from], l.edges[to]}
-	if _, isCached := shortcuts[ends]; !isCached {
-		shortcuts[ends] = p.findShortcut(ends[0], ends[1])
+// findShortcut returns the path that a navigator takes between the ends of current, or nil when there is none.
+func (s simplifier) findShortcut(l guidedLoop, current section) []roadgraph.EdgeID {
+	if shortcut, isCached := s.shortcuts[l.getKey(current)]; isCached {
+		return shortcut
 	}
-	if len(shortcuts[ends]) < 2 {
-		return guidedLoop{}, false
-	}
-
-	result := guidedLoop{l.loop, slices.Clone(l.viaIndexes[:start])}
-	result.edges = slices.Concat(l.edges[:from], shortcuts[ends], l.edges[to+1:])
-	result.measures = p.addMeasuresToOrigin(p.measureFromOrigin(result.edges[:1]), result.edges)
-	for _, index := range l.viaIndexes[end:] {
-		result.viaIndexes = append(result.viaIndexes, index+len(result.edges)-len(l.edges))
-	}
-	return result, result.confinedM < l.confinedM+1 && containsRun(result.edges, l.passage.edges)
-}
-
-// findShortcut returns the path that a navigator takes between the midpoints of two edges, or nil
-// when it would drive either of them in the other direction.
-func (p *planner) findShortcut(from, to roadgraph.EdgeID) []roadgraph.EdgeID {
-	start, startErr := p.router.SnapPoint(p.graph.GetPointAt(from, 0.5))
-	end, endErr := p.router.SnapPoint(p.graph.GetPointAt(to, 0.5))
-	if startErr != nil || endErr != nil {
+	from, to, err := s.getEnds(l, current)
+	if err != nil {
 		return nil
 	}
-	path, err := p.router.FindPath(p.ctx, []routing.Waypoint{start, end}, routing.Preferences{})
-	if err != nil || path.Edges[0] != from || path.Edges[len(path.Edges)-1] != to {
+	path, err := s.router.FindPath(s.ctx, []routing.Waypoint{from, to}, routing.Preferences{})
+	if err != nil {
 		return nil
 	}
+	s.shortcuts[l.getKey(current)] = path.Edges
 	return path.Edges
-}
-
-func containsRun(edges, run []roadgraph.EdgeID) bool {
-	for start := 0; start+len(run) <= len(edges); start++ {
-		if slices.Equal(edges[start:start+len(run)], run) {
-			return true
-		}
-	}
-	return false
 }

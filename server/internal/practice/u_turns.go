@@ -11,23 +11,41 @@ import (
 const (
 	maxMedianWidthM  = 35
 	minUTurnAngleDeg = 150
-	deadEndPenalty   = 180 * roadgraph.Second
+	// bearingLengthM is the part at each end of an edge over which its bearing is taken.
+	bearingLengthM = 30
+	deadEndPenalty = 180 * roadgraph.Second
 	// medianPenalty is small because it also falls on a loop that merely crosses the divided road.
 	medianPenalty = 25 * roadgraph.Second
 )
 
-// buildUTurnPenalties returns a slice, indexed by EdgeID, that penalises the edges on which a driver can turn round.
-func buildUTurnPenalties(graph *roadgraph.Graph) []roadgraph.Duration {
-	penalties := make([]roadgraph.Duration, len(graph.Edges))
+// uTurnDetector finds where a drive turns round.
+type uTurnDetector struct {
+	graph *roadgraph.Graph
+	// The bearings are indexed by EdgeID.
+	startBearingsDeg, endBearingsDeg []float32
+}
+
+func newUTurnDetector(graph *roadgraph.Graph) *uTurnDetector {
+	d := &uTurnDetector{graph, make([]float32, len(graph.Edges)), make([]float32, len(graph.Edges))}
 	for edge := range roadgraph.EdgeID(len(graph.Edges)) {
-		for _, turn := range graph.GetTurns(edge) {
-			if isUTurn(graph, edge, turn.To) {
+		share := bearingLengthM / max(bearingLengthM, float64(graph.GetSegment(edge).LengthM))
+		d.startBearingsDeg[edge] = float32(geo.Bearing(graph.GetPointAt(edge, 0), graph.GetPointAt(edge, share)))
+		d.endBearingsDeg[edge] = float32(geo.Bearing(graph.GetPointAt(edge, 1-share), graph.GetPointAt(edge, 1)))
+	}
+	return d
+}
+
+// buildPenalties returns a slice, indexed by EdgeID, that penalises the edges on which a driver can turn round.
+func (d *uTurnDetector) buildPenalties() []roadgraph.Duration {
+	penalties := make([]roadgraph.Duration, len(d.graph.Edges))
+	for edge := range roadgraph.EdgeID(len(d.graph.Edges)) {
+		for _, turn := range d.graph.GetTurns(edge) {
+			if d.graph.Edges[edge].Segment == d.graph.Edges[turn.To].Segment && d.isReversal(edge, turn.To) {
 				penalties[edge] = deadEndPenalty
 			}
-			for _, nextTurn := range graph.GetTurns(turn.To) {
-				isMedian := graph.GetSegment(turn.To).LengthM <= maxMedianWidthM && graph.GetRoad(nextTurn.To).IsOneWay
-				if isMedian && isOppositeCarriageway(graph, edge, nextTurn.To) {
-					penalties[turn.To] = medianPenalty
+			for _, nextTurn := range d.graph.GetTurns(turn.To) {
+				if d.isThroughMedian(edge, turn.To, nextTurn.To) {
+					penalties[turn.To] = max(penalties[turn.To], medianPenalty)
 				}
 			}
 		}
@@ -35,28 +53,17 @@ func buildUTurnPenalties(graph *roadgraph.Graph) []roadgraph.Duration {
 	return penalties
 }
 
-// isUTurn reports a turn back along the same segment, which the graph permits only at a dead end.
-func isUTurn(graph *roadgraph.Graph, from, to roadgraph.EdgeID) bool {
-	return graph.Edges[from].Segment == graph.Edges[to].Segment && graph.Edges[from].IsReversed != graph.Edges[to].IsReversed
-}
-
 // endsInUTurn reports whether the third of three consecutive edges is reached by turning round on a
-// public road: at a dead end, or from one carriageway of a divided road to the other.
-func endsInUTurn(graph *roadgraph.Graph, first, second, third roadgraph.EdgeID) bool {
-	if !graph.GetRoad(third).IsOneWay {
-		return isUTurn(graph, second, third) && !graph.Edges[third].IsAccessOnly
-	}
-	return isOppositeCarriageway(graph, second, third) ||
-		graph.GetSegment(second).LengthM <= maxMedianWidthM && isOppositeCarriageway(graph, first, third)
+// public road: at a dead end, at a hairpin junction, or through the median of a divided road.
+func (d *uTurnDetector) endsInUTurn(first, second, third roadgraph.EdgeID) bool {
+	return (d.isReversal(second, third) || d.isThroughMedian(first, second, third) && !d.isReversal(first, second)) && !d.graph.Edges[third].IsAccessOnly
 }
 
-func isOppositeCarriageway(graph *roadgraph.Graph, from, to roadgraph.EdgeID) bool {
-	if road := graph.GetRoad(from); !road.IsOneWay || road == graph.GetRoad(to) {
-		return false
-	}
-	return math.Abs(math.Remainder(getBearingDeg(graph, to)-getBearingDeg(graph, from), 360)) > minUTurnAngleDeg
+func (d *uTurnDetector) isThroughMedian(from, median, to roadgraph.EdgeID) bool {
+	return from != median && d.isReversal(from, to) && d.graph.GetSegment(median).LengthM <= maxMedianWidthM &&
+		d.graph.GetRoad(from).IsOneWay && d.graph.GetRoad(to).IsOneWay && !d.graph.GetRoad(median).Features.HasAny(roadgraph.Roundabout)
 }
 
-func getBearingDeg(graph *roadgraph.Graph, edge roadgraph.EdgeID) float64 {
-	return geo.Bearing(graph.GetPointAt(edge, 0), graph.GetPointAt(edge, 1))
+func (d *uTurnDetector) isReversal(from, to roadgraph.EdgeID) bool {
+	return math.Abs(math.Abs(float64(d.startBearingsDeg[to]-d.endBearingsDeg[from]))-180) < 180-minUTurnAngleDeg
 }
