@@ -30,27 +30,28 @@ type extract struct {
 	nodes        []node
 	nodeIndexes  map[osm.NodeID]nodeIndex
 	exitNames    map[nodeIndex]string
+
+	carParkRelations carParkRelations
 }
 
-// readExtract scans the file twice, ways before nodes, so that only referenced nodes are kept in memory.
+// readExtract scans the file for relations, then ways, then nodes, so that it keeps only what is referenced.
 func readExtract(ctx context.Context, path string, onProgress func(fraction float64)) (*extract, error) {
 	source := &extract{nodeIndexes: map[osm.NodeID]nodeIndex{}, exitNames: map[nodeIndex]string{}}
-	_, err := ScanFile(ctx, path, Visitor{
-		OnWay:      source.addWay,
-		OnRelation: source.addRelation,
-		OnProgress: func(fraction float64) { onProgress(fraction / 2) },
-	})
-	if err != nil {
-		return nil, err
+	source.carParkRelations.memberNodes = map[osm.WayID][]nodeIndex{}
+	visitors := []Visitor{{OnRelation: source.addRelation}, {OnWay: source.addWay}, {OnNode: source.addNode}}
+	for passIndex, visitor := range visitors {
+		visitor.OnProgress = func(fraction float64) { onProgress((float64(passIndex) + fraction) / float64(len(visitors))) }
+		header, err := ScanFile(ctx, path, visitor)
+		if err != nil {
+			return nil, err
+		}
+		source.header = header
 	}
-	source.header, err = ScanFile(ctx, path, Visitor{
-		OnNode:     source.addNode,
-		OnProgress: func(fraction float64) { onProgress((1 + fraction) / 2) },
-	})
-	return source, err
+	return source, nil
 }
 
 func (source *extract) addWay(osmWay *osm.Way) {
+	source.addCarParkMember(osmWay)
 	if way, isDrivable := parseRoadWay(osmWay.Tags); isDrivable {
 		way.id, way.nodes = osmWay.ID, source.registerNodes(osmWay.Nodes)
 		source.ways = append(source.ways, way)
@@ -62,6 +63,7 @@ func (source *extract) addWay(osmWay *osm.Way) {
 
 func (source *extract) addRelation(relation *osm.Relation) {
 	source.restrictions = append(source.restrictions, parseRestrictions(relation)...)
+	source.addCarParkRelation(relation)
 }
 
 func (source *extract) addNode(osmNode *osm.Node) {
