@@ -33,12 +33,12 @@ func normalizeName(name string) string {
 	return strings.Join(tokenizeText(name), " ")
 }
 
-// formatLabel joins the distinct, non-empty parts with commas, and removes the commas within a part.
+// formatLabel joins the non-empty parts that differ in more than case and accents, and removes the commas within a part.
 func formatLabel(parts ...string) string {
 	var distinct []string
 	for _, part := range parts {
 		part = strings.Join(strings.Fields(labelReplacer.Replace(strings.ToValidUTF8(part, ""))), " ")
-		if part != "" && !slices.Contains(distinct, part) {
+		if part != "" && !slices.ContainsFunc(distinct, func(other string) bool { return foldText(other) == foldText(part) }) {
 			distinct = append(distinct, part)
 		}
 	}

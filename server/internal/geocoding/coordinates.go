@@ -17,16 +17,21 @@ var (
 	// Each angle has five groups: a leading sign or hemisphere, angleExpression, and a trailing hemisphere.
 	trailingHemispherePattern = compilePairPattern(`([+-]?)` + angleExpression + ` *([NSEW]?)`)
 	leadingHemispherePattern  = compilePairPattern(`([NSEW]) *` + angleExpression + `()`)
-	angleMarkReplacer         = strings.NewReplacer("º", "°", "′", "'", "’", "'", "″", `"`, "”", `"`, "−", "-", "–", "-", "\u00a0", " ")
+	// linkPattern captures the coordinates of a geo: URI or of a web map's link to a point.
+	linkPattern       = regexp.MustCompile(`^(?:GEO:|HTTPS?://\S*[?&](?:Q|QUERY)=)(-?\d+\.\d+, ?-?\d+\.\d+)`)
+	angleMarkReplacer = strings.NewReplacer("''", `"`, "º", "°", "′", "'", "’", "'", "″", `"`, "”", `"`, "−", "-", "–", "-", "\u00a0", " ")
 )
 
 func compilePairPattern(expression string) *regexp.Regexp {
-	return regexp.MustCompile(`^(?:GEO:|\()?\s*` + expression + `[\s,;]+` + expression + `\s*\)?$`)
+	return regexp.MustCompile(`^\(?\s*` + expression + `[\s,;]+` + expression + `[\s),.]*$`)
 }
 
 // parseCoordinates reads a latitude and a longitude, as decimals or as degrees, minutes and seconds.
 func parseCoordinates(text string) (orb.Point, bool) {
 	text = strings.ToUpper(strings.TrimSpace(angleMarkReplacer.Replace(text)))
+	if link := linkPattern.FindStringSubmatch(text); link != nil {
+		text = link[1]
+	}
 	groups := trailingHemispherePattern.FindStringSubmatch(text)
 	if groups == nil {
 		groups = leadingHemispherePattern.FindStringSubmatch(text)
@@ -37,6 +42,9 @@ func parseCoordinates(text string) (orb.Point, bool) {
 	latGroups, lngGroups := groups[1:6], groups[6:]
 	if strings.ContainsAny(latGroups[0]+latGroups[4], "EW") {
 		latGroups, lngGroups = lngGroups, latGroups
+	}
+	if strings.ContainsAny(latGroups[0]+latGroups[4], "EW") || strings.ContainsAny(lngGroups[0]+lngGroups[4], "NS") {
+		return orb.Point{}, false
 	}
 	lat, isLatValid := parseAngle(latGroups)
 	lng, isLngValid := parseAngle(lngGroups)
@@ -51,7 +59,7 @@ func parseAngle(groups []string) (float64, bool) {
 			continue
 		}
 		value, err := strconv.ParseFloat(strings.ReplaceAll(strings.TrimRight(group, "° "), ",", "."), 64)
-		if err != nil {
+		if err != nil || index > 0 && value >= 60 {
 			return 0, false
 		}
 		degrees += value / math.Pow(60, float64(index))

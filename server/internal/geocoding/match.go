@@ -19,6 +19,8 @@ const (
 	correctionCost         = 1.0
 	unknownHouseNumberCost = 1.2
 	maxCorrectionCount     = 1
+	// A shorter misspelt word is one edit from a part of too many names to be searched for on its own.
+	minLoneCorrectionLength = 6
 )
 
 // match describes how a query fits one name of a candidate.
@@ -30,6 +32,8 @@ type match struct {
 	// hasHouseNumber is true when the query's house number is neither part of the name nor a postcode.
 	hasHouseNumber bool
 	endsInContext  bool
+	// contextTokens are those that fit the address, category or locality rather than the name.
+	contextTokens []string
 }
 
 // matchCandidate returns the best match among the candidate's names.
@@ -66,9 +70,19 @@ func matchName(q query, nameWords []string, c candidate) (match, bool) {
 		}
 	}
 	m.addMissingWords(nameWords)
-	// A misspelt part of a name, with the rest of the query taken as its locality, fits too many places.
-	isGuess := m.correctionCount > 0 && !m.isComplete && m.endsInContext && !m.hasHouseNumber
-	return m, hasNameWord && m.correctionCount <= maxCorrectionCount && !isGuess
+	return m, hasNameWord && m.correctionCount <= maxCorrectionCount && !m.isCoincidence(q)
+}
+
+// isCoincidence reports whether m, which has only part of a name, is a kind of match that too many places have.
+func (m match) isCoincidence(q query) bool {
+	if m.isComplete || m.hasHouseNumber {
+		return false
+	}
+	if m.correctionCount > 0 && (m.endsInContext || len(q) == 1 && len(q[0].text) < minLoneCorrectionLength) {
+		return true
+	}
+	// "Main Street" does not mean "Old Main" on some other street.
+	return len(m.contextTokens) == 1 && isStreetType(m.contextTokens[0])
 }
 
 // isNumberInName tells "Route 9" and "14 Street" from "9 Route 9" and "14 14th Street".
@@ -86,10 +100,10 @@ func (m *match) matchOutsideName(token queryToken, c candidate) bool {
 		m.cost += stopWordCost
 	case m.matchToken(token, strings.Fields(c.OwnContext)) >= 0:
 		m.cost += ownContextCost
-		m.endsInContext = true
+		m.endsInContext, m.contextTokens = true, append(m.contextTokens, token.text)
 	case m.matchToken(token, strings.Fields(c.NearbyContext)) >= 0:
 		m.cost += nearbyContextCost
-		m.endsInContext = true
+		m.endsInContext, m.contextTokens = true, append(m.contextTokens, token.text)
 	case token.isHouseNumber && c.Kind == kindStreet:
 		m.cost += unknownHouseNumberCost
 		m.hasHouseNumber = true

@@ -1,13 +1,20 @@
 package geocoding
 
 import (
+	"regexp"
 	"slices"
 	"strings"
 )
 
 const maxQueryTokenCount = 24
 
-var unitWords = []string{"apartment", "apt", "flat", "floor", "suite", "ste", "unit"}
+var (
+	unitWords = []string{"apartment", "apt", "flat", "floor", "suite", "ste", "unit"}
+	// A number after one of roadNumberWords at the start of a query names a road.
+	roadNumberWords = []string{"highway", "hwy", "route", "rte", "rt"}
+	// leadingUnitPattern captures the start of the address in "#4 1709 17th Street".
+	leadingUnitPattern = regexp.MustCompile(`^\s*#\s*\w+[\s,]+(\d+[\s,]+\w+[\s,]+\w)`)
+)
 
 type queryToken struct {
 	text        string
@@ -23,6 +30,7 @@ type queryToken struct {
 type query []queryToken
 
 func parseQuery(text string) query {
+	text = leadingUnitPattern.ReplaceAllString(text, "$1")
 	var tokens query
 	for part := range strings.SplitSeq(strings.ReplaceAll(text, "\n", ","), ",") {
 		for index, token := range tokenizeText(part) {
@@ -33,7 +41,8 @@ func parseQuery(text string) query {
 	if len(tokens) == 0 {
 		return nil
 	}
-	if index := slices.IndexFunc(tokens, hasHouseNumberForm); index >= 0 && len(tokens) > 1 {
+	index := slices.IndexFunc(tokens, hasHouseNumberForm)
+	if isRoadNumber := index == 1 && slices.Contains(roadNumberWords, tokens[0].text); index >= 0 && len(tokens) > 1 && !isRoadNumber {
 		tokens[index].isHouseNumber = true
 	}
 	last := &tokens[len(tokens)-1]

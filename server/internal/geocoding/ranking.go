@@ -15,6 +15,8 @@ const (
 	// distanceCost is added each time the distance from the bias location doubles, from biasScaleM up.
 	distanceCost = 0.12
 	biasScaleM   = 500
+	// settlementBonus makes a town's whole name mean the town, rather than a station or a hotel named after it.
+	settlementBonus = 0.25
 	// Results with one title within these distances are one place that is mapped more than once.
 	duplicateDistanceM       = 150
 	duplicateStreetDistanceM = 1000
@@ -39,6 +41,9 @@ func rankCandidates(q query, candidates []candidate, bias *orb.Point) []result {
 		}
 		place := buildPlace(c, m)
 		m.cost += kindCosts[c.Kind]
+		if c.Kind == kindSettlement && m.isComplete {
+			m.cost -= settlementBonus
+		}
 		if bias != nil {
 			m.cost += distanceCost * math.Log2(1+geo.Distance(*bias, place.Point)/biasScaleM)
 		}

@@ -38,3 +38,10 @@ func TestResolveNamesTheFieldOfALabelWithoutOnePlace(t *testing.T) {
 		assert.Equal(t, "stops.2", appError.Field)
 	}
 }
+
+func TestResolvePrefersATownToTheStationNamedAfterIt(t *testing.T) {
+	place, err := importTwoTowns(t).ResolvePlace(t.Context(), "Brayton", "origin")
+
+	require.NoError(t, err)
+	assert.Equal(t, 40.2, place.Point.Lat())
+}

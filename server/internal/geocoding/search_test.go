@@ -41,6 +41,9 @@ func TestSearchFindsAnAddressAsPeopleTypeIt(t *testing.T) {
 		{"one number of a range", "22 Mill Street", "20-22 Mill Street, Ashford"},
 		{"ordinal without its suffix", "17 17 St NW", "17 17th Street Northwest, Ashford"},
 		{"apartment", "Flat 2, 3 Orchard Lane", "3 Orchard Lane, Ashford"},
+		{"apartment after a number sign", "#2 3 Orchard Lane", "3 Orchard Lane, Ashford"},
+		{"house number after a number sign", "#17 17 St", "17 17th Street Northwest, Ashford"},
+		{"ordinal as a word", "17 Seventeenth Street NW", "17 17th Street Northwest, Ashford"},
 		{"town", "14 Mill Street Brayton", "14 Mill Street, Brayton"},
 		{"district", "14 Mill Street, Old Quarter", "14 Mill Street, Ashford"},
 		{"postcode", "14 Mill Street, AB1 2CD", "14 Mill Street, Ashford"},
@@ -59,6 +62,8 @@ func TestSearchFindsANamedPlaceAsPeopleTypeIt(t *testing.T) {
 		{"alternative name", "Foxy", "The Fox & Hound, Ashford"},
 		{"number in the name", "Pier 6", "Pier 6, Ashford"},
 		{"category", "Wellco pharmacy Brayton", "Wellco, Mill Street, Brayton"},
+		{"near a town", "Wellco near Brayton", "Wellco, Mill Street, Brayton"},
+		{"town with and without accents", "Zebbug", "Żebbuġ"},
 		{"comma in the name", "Smith, Jones", "Smith Jones and Partners, Ashford"},
 		{"another script", "библиотека", "Библиотека, Ashford"},
 		{"extra space", "River Side Park", "Riverside Park, Ashford"},
@@ -96,6 +101,17 @@ func TestSearchFindsNothingForNonsense(t *testing.T) {
 		"Rivrside Prak", "200 Massachusetts Avenue Northeast", "3 Orchard Lane West", "Wellco 9th Street", "Terminus", "Riversides Ashford",
 	} {
 		assert.Empty(t, searchPlaces(t, searcher, query), query)
+	}
+}
+
+func TestSearchFindsNothingForACoincidence(t *testing.T) {
+	searcher := importTwoTowns(t)
+	for title, query := range map[string]string{
+		"short misspelt part of a name":           "Jokes",
+		"part of a name and its type of street":   "Muller Street",
+		"road number that is also a house number": "Highway 7",
+	} {
+		assert.Empty(t, searchPlaces(t, searcher, query), title)
 	}
 }
 
