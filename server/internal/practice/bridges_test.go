@@ -88,3 +88,10 @@ func TestTargetTakesPrecedenceOverTheSituation(t *testing.T) {
 		assert.Equal(t, "obcdeo", twoBlockMap.GetNames(routes[0].Geometry...), tags)
 	}
 }
+
+func TestBridgeOverTwoHoursAwayIsStillFound(t *testing.T) {
+	sketch := twoBlockMap.WithWay("cd", "bridge=yes, maxspeed=120")
+	sketch.ColumnWidthM = 7000
+
+	assert.NotEmpty(t, listFeatures(findLoops(t, sketch, practice.SituationBridges, 1200)[0], roadgraph.Bridge))
+}

@@ -77,3 +77,17 @@ func TestSearchStopsWhenItsContextIsCancelled(t *testing.T) {
 
 	require.ErrorIs(t, err, context.Canceled)
 }
+
+func TestLoopFromTheEndOfADeadEndLeavesIt(t *testing.T) {
+	sketch := testmap.Map{
+		Sketch: `
+			o-a-b-c---d
+			      f---e`,
+		Ways: ways{"oa": "", "ab": "bridge=yes", "bcdefc": ""},
+	}
+
+	for _, route := range findLoops(t, sketch, "rain", 180) {
+		assert.Positive(t, route.DistanceM)
+		assert.NotEmpty(t, route.ViaPoints)
+	}
+}

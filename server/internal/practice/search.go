@@ -10,7 +10,7 @@ import (
 )
 
 const (
-	// The trees first reach initialReachRatio of the requested duration, and then twice as far each time.
+	// The trees first reach initialReachRatio of the requested duration, and then twice as far each time, up to maxReachS.
 	initialReachRatio = 0.75
 	// The way back from a highway takes most of the duration, because it is on slower roads.
 	highwayReachRatio = 1.0
@@ -92,9 +92,10 @@ func (s *search) listScopes(goals []goal) []scope {
 	}
 	var scopes []scope
 	for _, forbidden := range forbiddenSets {
-		for reachS := reachRatio * s.targetDurationS; reachS <= maxReachS; reachS *= 2 {
+		for reachS := reachRatio * s.targetDurationS; reachS < maxReachS; reachS *= 2 {
 			scopes = append(scopes, scope{forbidden, reachS})
 		}
+		scopes = append(scopes, scope{forbidden, maxReachS})
 	}
 	return scopes
 }

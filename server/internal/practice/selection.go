@@ -16,7 +16,9 @@ const (
 	maxDurationRatio = 1.2
 	// An extension makes the roundest loop when the shortest one takes idealDurationRatio of the requested duration.
 	idealDurationRatio = 0.7
-	minPassageGapM     = 150
+	// From the end of a dead end, turning round on the spot would be a loop of no length.
+	minLoopLengthM = 50
+	minPassageGapM = 150
 	// On a highway, each further loop stays on for minLengthRatio times as long.
 	minLengthRatio = 1.25
 )
@@ -24,7 +26,7 @@ const (
 // selectLoops returns the shortest loops through the best distinct passages that fit the duration
 // or, when none fits, the one that comes nearest.
 func (p *planner) selectLoops() []loop {
-	loops := p.listShortestLoops()
+	loops := slices.DeleteFunc(p.listShortestLoops(), func(l loop) bool { return l.lengthM < minLoopLengthM })
 	if len(loops) == 0 {
 		return nil
 	}
