@@ -71,16 +71,11 @@ func (p *planner) listReroutes(l guidedLoop, s section, maxDurationS float64) []
 	if err != nil {
 		return nil
 	}
-	reach := roadgraph.NewDuration(rerouteReachRatio * maxDurationS)
-	forward, err := p.router.BuildTree(p.ctx, from, routing.Forward, routing.Preferences{}, reach)
+	forward, backward, err := p.buildTrees(from, to, routing.Preferences{}, rerouteReachRatio*maxDurationS)
 	if err != nil {
 		return nil
 	}
 	defer forward.Release()
-	backward, err := p.router.BuildTree(p.ctx, to, routing.Backward, routing.Preferences{}, reach)
-	if err != nil {
-		return nil
-	}
 	defer backward.Release()
 
 	var viaEdges []roadgraph.EdgeID

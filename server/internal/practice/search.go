@@ -106,8 +106,15 @@ func (s *search) buildOriginTrees(roads *roadProfile, current scope) (originTree
 		Forbidden:  current.forbidden,
 		GetPenalty: func(edge roadgraph.EdgeID) roadgraph.Duration { return roads.penalties[edge] },
 	}
+	outbound, inbound, err := s.buildTrees(s.origin, s.origin, preferences, current.reachS*roads.reachFactor)
+	return originTrees{roads, preferences, outbound, inbound}, err
+}
+
+// buildTrees searches away from from and towards to, concurrently. Unless it fails, the caller must release both trees.
+func (s *search) buildTrees(from, to routing.Waypoint, preferences routing.Preferences, reachS float64) (forward, backward *routing.Tree, err error) {
+	roots := map[routing.Direction]routing.Waypoint{routing.Forward: from, routing.Backward: to}
 	trees, err := mapConcurrently([]routing.Direction{routing.Forward, routing.Backward}, func(direction routing.Direction) (*routing.Tree, error) {
-		return s.router.BuildTree(s.ctx, s.origin, direction, preferences, roadgraph.NewDuration(current.reachS*roads.reachFactor))
+		return s.router.BuildTree(s.ctx, roots[direction], direction, preferences, roadgraph.NewDuration(reachS))
 	})
-	return originTrees{roads, preferences, trees[0], trees[1]}, err
+	return trees[0], trees[1], err
 }
