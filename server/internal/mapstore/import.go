@@ -73,25 +73,25 @@ func (options ImportOptions) reportProgress(stage string, fraction float64) {
 }
 
 func (s *Store) replaceMap(ctx context.Context, metadata Metadata, graph *roadgraph.Graph, index *geocoding.Index) error {
-	return s.runExclusively(ctx, func(transaction *gorm.DB) error {
+	return s.runExclusively(ctx, func(tx *gorm.DB) error {
 		if err := s.files.writeGraph(metadata.ID, graph); err != nil {
 			return fmt.Errorf("write the road graph under DATA_DIR: %w", err)
 		}
-		if err := geocoding.ReplaceIndex(transaction, index); err != nil {
+		if err := geocoding.ReplaceIndex(tx, index); err != nil {
 			return err
 		}
-		if err := transaction.Exec("DELETE FROM maps").Error; err != nil {
+		if err := tx.Exec("DELETE FROM maps").Error; err != nil {
 			return err
 		}
-		return transaction.Create(&metadata).Error
+		return tx.Create(&metadata).Error
 	})
 }
 
 // removeUnusedGraphs asks the database which graph to keep, because a commit that reported an error may have succeeded.
 func (s *Store) removeUnusedGraphs(ctx context.Context) error {
-	err := s.runExclusively(ctx, func(transaction *gorm.DB) error {
+	err := s.runExclusively(ctx, func(tx *gorm.DB) error {
 		var current Metadata
-		if err := transaction.Find(&current).Error; err != nil {
+		if err := tx.Find(&current).Error; err != nil {
 			return err
 		}
 		return s.files.removeOtherGraphs(current.ID)
@@ -103,11 +103,11 @@ func (s *Store) removeUnusedGraphs(ctx context.Context) error {
 }
 
 // runExclusively runs operation in a transaction whose lock blocks other imports but no reader.
-func (s *Store) runExclusively(ctx context.Context, operation func(transaction *gorm.DB) error) error {
-	return s.db.WithContext(ctx).Transaction(func(transaction *gorm.DB) error {
-		if err := transaction.Exec("LOCK TABLE maps IN EXCLUSIVE MODE").Error; err != nil {
+func (s *Store) runExclusively(ctx context.Context, operation func(tx *gorm.DB) error) error {
+	return s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
+		if err := tx.Exec("LOCK TABLE maps IN EXCLUSIVE MODE").Error; err != nil {
 			return err
 		}
-		return operation(transaction)
+		return operation(tx)
 	})
 }
