@@ -77,10 +77,11 @@ func newCostModel(graph *roadgraph.Graph, preferences Preferences) costModel {
 
 // getArcCost returns the cost of an arc along drivenEdge. For most arcs it does not read the graph.
 func (model *costModel) getArcCost(drivenEdge roadgraph.EdgeID, along arc) Cost {
-	if !along.features.HasAny(model.excluded) && int(along.speedKph) <= model.maxSpeedKph && model.preferences.GetPenalty == nil {
-		return Cost(along.duration)
+	cost := Cost(along.duration)
+	if along.features.HasAny(model.excluded) || int(along.speedKph) > model.maxSpeedKph {
+		return cost + model.getSurcharge(drivenEdge, 1, along.features)
 	}
-	return Cost(along.duration) + model.getSurcharge(drivenEdge, 1, along.features)
+	return cost + model.getPenalty(drivenEdge, 1)
 }
 
 // getCost returns the cost of driving share of edge and then making turn, which may be the zero Turn.
@@ -105,10 +106,14 @@ func (model *costModel) getSurcharge(edge roadgraph.EdgeID, share float64, turnF
 	if atTurn != 0 {
 		surcharge += turnExposureM << exposureShift
 	}
-	if model.preferences.GetPenalty != nil {
-		surcharge += Cost(float64(model.preferences.GetPenalty(edge)) * share)
+	return surcharge + model.getPenalty(edge, share)
+}
+
+func (model *costModel) getPenalty(edge roadgraph.EdgeID, share float64) Cost {
+	if model.preferences.GetPenalty == nil {
+		return 0
 	}
-	return surcharge
+	return Cost(float64(model.preferences.GetPenalty(edge)) * share)
 }
 
 // getExcludedOnRoad returns the features of edge that the preferences avoid or forbid.
