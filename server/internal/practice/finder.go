@@ -35,8 +35,6 @@ type Finder struct {
 	mappedFeatures                      roadgraph.FeatureSet
 	ordinaryRoads, quietRoads, litRoads *roadProfile
 	uTurns                              *uTurnDetector
-	// isViaCandidate is indexed by SegmentID.
-	isViaCandidate []bool
 }
 
 // NewFinder prepares the penalties of router's edges.
@@ -45,13 +43,12 @@ func NewFinder(router *routing.Router) *Finder {
 	uTurns := newUTurnDetector(graph)
 	uTurnPenalties := uTurns.buildPenalties()
 	finder := &Finder{
-		router:         router,
-		graph:          graph,
-		uTurns:         uTurns,
-		isViaCandidate: findViaCandidates(graph),
-		ordinaryRoads:  newRoadProfile(graph, uTurnPenalties, getOrdinaryRoadRatio, 1),
-		quietRoads:     newRoadProfile(graph, uTurnPenalties, getQuietRoadRatio, quietReachFactor),
-		litRoads:       newRoadProfile(graph, uTurnPenalties, getLitRoadRatio, quietReachFactor+unlitRatio),
+		router:        router,
+		graph:         graph,
+		uTurns:        uTurns,
+		ordinaryRoads: newRoadProfile(graph, uTurnPenalties, getOrdinaryRoadRatio, 1),
+		quietRoads:    newRoadProfile(graph, uTurnPenalties, getQuietRoadRatio, quietReachFactor),
+		litRoads:      newRoadProfile(graph, uTurnPenalties, getLitRoadRatio, quietReachFactor+unlitRatio),
 	}
 	for _, road := range graph.Roads {
 		finder.mappedFeatures |= road.Features

@@ -80,9 +80,8 @@ func (p *planner) listReroutes(l guidedLoop, s section, maxDurationS float64) []
 
 	var viaEdges []roadgraph.EdgeID
 	for _, edge := range forward.Edges() {
-		if backward.Contains(edge) && p.isViaCandidate[p.graph.Edges[edge].Segment] &&
-			(forward.GetCost(edge)+backward.GetCost(edge)).Duration().Seconds() <= maxDurationS &&
-			p.isFasterDirection(forward, edge) && p.isFasterDirection(backward, edge) {
+		if backward.Contains(edge) && (forward.GetCost(edge)+backward.GetCost(edge)).Duration().Seconds() <= maxDurationS &&
+			p.isViaCandidate(edge) && p.isFasterDirection(forward, edge) && p.isFasterDirection(backward, edge) {
 			viaEdges = append(viaEdges, edge)
 		}
 	}
@@ -94,6 +93,13 @@ func (p *planner) listReroutes(l guidedLoop, s section, maxDurationS float64) []
 		}
 	}
 	return reroutes
+}
+
+// isViaCandidate reports whether the midpoint of edge is on an ordinary road and may become a via point.
+func (p *planner) isViaCandidate(edge roadgraph.EdgeID) bool {
+	road := p.graph.GetRoad(edge)
+	isOrdinary := !road.Features.HasAny(fearedFeatures) && !road.IsLink && road.Class > roadgraph.ClassTrunk && road.Class != roadgraph.ClassService
+	return isOrdinary && p.router.IsClearOfOtherRoads(p.graph.Edges[edge].Segment)
 }
 
 // isFasterDirection reports whether a navigator drives the segment of edge as edge does, between it and the root of tree.

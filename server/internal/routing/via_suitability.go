@@ -21,6 +21,11 @@ const (
 	maxViaSpeedKph            = 65
 )
 
+// IsClearOfOtherRoads reports whether a navigator is sure to snap a via point in the middle of segment to that segment.
+func (router *Router) IsClearOfOtherRoads(segment roadgraph.SegmentID) bool {
+	return router.viaSuitabilities[segment] > viaAmbiguous
+}
+
 func rateViaSegments(graph *roadgraph.Graph, index *roadgraph.SegmentIndex) []viaSuitability {
 	suitabilities := make([]viaSuitability, len(graph.Segments))
 	for segment := range suitabilities {
