@@ -1,7 +1,11 @@
 package httpapi_test
 
 import (
+	"bytes"
+	"context"
+	"encoding/json"
 	"net/http"
+	"net/http/httptest"
 	"slices"
 	"testing"
 
@@ -106,4 +110,20 @@ func TestRouteSearch(t *testing.T) {
 			assert.Equal(t, &testCase.expectedField, failure.Field)
 		})
 	}
+}
+
+func TestRouteSearchPastItsDeadlineGivesSearchTimeout(t *testing.T) {
+	server := testserver.Start(t, testserver.WithMapFile(t, riverMap.WriteFile(t)))
+	body, err := json.Marshal(api.RouteSearchRequest{Origin: getRiverMapWaypoint("a"), Destination: getRiverMapWaypoint("d")})
+	require.NoError(t, err)
+	ctx, cancel := context.WithTimeout(t.Context(), 0)
+	defer cancel()
+	request := httptest.NewRequestWithContext(ctx, http.MethodPost, "/routes/search", bytes.NewReader(body))
+	request.Header.Set("Content-Type", "application/json")
+	recorder := httptest.NewRecorder()
+
+	server.App.Handler.ServeHTTP(recorder, request)
+
+	response := testserver.Response{Status: recorder.Code, Body: recorder.Body.Bytes()}
+	response.RequireError(t, http.StatusServiceUnavailable, api.ErrorCodeSearchTimeout)
 }
