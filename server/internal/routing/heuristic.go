@@ -30,9 +30,10 @@ func (s *search) setTarget(target Waypoint) {
 		s.heuristic = append(s.heuristic, s.planner.acquireQuery(selected, arrivals))
 	}
 
-	entries := s.queue
-	s.queue = s.queue[:0]
-	for _, entry := range entries {
-		s.enqueueEdge(roadgraph.EdgeID(entry.Vertex))
+	s.queue.reset()
+	for _, edge := range s.reachedEdges {
+		if !s.labels[edge].isSettled {
+			s.enqueueEdge(edge)
+		}
 	}
 }

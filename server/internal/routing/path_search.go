@@ -47,9 +47,9 @@ func (s *search) findEdgesTo(target Waypoint, costBound Cost) (edges []roadgraph
 		updateArrival(&target[index])
 	}
 
-	if len(s.queue) > 0 && Cost(s.queue[0].Key) < costBound {
-		if edges := s.followHeuristic(roadgraph.EdgeID(s.queue[0].Vertex), target); edges != nil {
-			return edges, Cost(s.queue[0].Key)
+	if lowerBound := s.queue.getLowestKey(); lowerBound < costBound {
+		if edges := s.followHeuristic(s.queue.peek(), target); edges != nil {
+			return edges, lowerBound
 		}
 	}
 	for edge, isFound := s.settleNext(costBound - 1); isFound; edge, isFound = s.settleNext(costBound - 1) {

@@ -4,7 +4,6 @@ import (
 	"math"
 	"slices"
 
-	"layby/internal/minheap"
 	"layby/internal/roadgraph"
 )
 
@@ -35,7 +34,7 @@ type search struct {
 	// maxDuration discards slower paths, even where they have less exposure.
 	maxDuration roadgraph.Duration
 	heuristic   heuristic
-	queue       minheap.Heap
+	queue       edgeQueue
 	// labels is indexed by EdgeID. reachedEdges lists those whose cost is not infiniteCost.
 	labels       []label
 	reachedEdges []roadgraph.EdgeID
@@ -84,7 +83,8 @@ func (s *search) release() {
 	for _, edge := range s.reachedEdges {
 		s.labels[edge] = label{cost: infiniteCost}
 	}
-	*s = search{labels: s.labels, reachedEdges: s.reachedEdges[:0], queue: s.queue[:0]}
+	s.queue.reset()
+	*s = search{labels: s.labels, reachedEdges: s.reachedEdges[:0], queue: s.queue}
 	p.searchPool.Put(s)
 }
 
@@ -100,8 +100,8 @@ func (s *search) settleNext(limit Cost) (edge roadgraph.EdgeID, isFound bool) {
 	if s.settledCount%edgesPerContextCheck == 0 && s.planner.ctx.Err() != nil {
 		return 0, false
 	}
-	for len(s.queue) > 0 && Cost(s.queue[0].Key) <= limit {
-		if edge := roadgraph.EdgeID(s.queue.Pop().Vertex); !s.labels[edge].isSettled {
+	for s.queue.getLowestKey() <= limit {
+		if edge := s.queue.pop(); !s.labels[edge].isSettled {
 			s.labels[edge].isSettled = true
 			s.settledCount++
 			return edge, true
@@ -142,5 +142,5 @@ func (s *search) improveLabel(edge roadgraph.EdgeID, candidate label) {
 }
 
 func (s *search) enqueueEdge(edge roadgraph.EdgeID) {
-	s.queue.Push(int64(s.labels[edge].cost+s.heuristic.estimateCost(edge)), int32(edge))
+	s.queue.push(s.labels[edge].cost+s.heuristic.estimateCost(edge), edge)
 }
