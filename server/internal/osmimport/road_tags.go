@@ -31,6 +31,8 @@ type roadWay struct {
 	ferryDuration   time.Duration
 	// destination is the signposted destination of a ramp.
 	destination string
+	// quadkey locates the first node. addSegments sets it.
+	quadkey uint64
 }
 
 var classByHighway = map[string]roadgraph.RoadClass{

@@ -29,9 +29,13 @@ type wayPart struct {
 	quadkey uint64
 }
 
-// addSegments fills Roads, Segments and Points. Segments are in quadkey order, which keeps the
-// edges that one search visits close together in memory.
+// addSegments fills Roads, Segments and Points. Roads and Segments are in quadkey order, which keeps
+// those that one search reads close together in memory.
 func (b *builder) addSegments() {
+	for index := range b.ways {
+		b.ways[index].quadkey = b.getQuadkey(b.ways[index].nodes)
+	}
+	slices.SortStableFunc(b.ways, func(first, second roadWay) int { return cmp.Compare(first.quadkey, second.quadkey) })
 	useCounts := make([]int32, len(b.nodes))
 	for _, way := range b.ways {
 		for _, index := range way.nodes {
@@ -42,8 +46,7 @@ func (b *builder) addSegments() {
 	for road, way := range b.ways {
 		b.graph.Roads = append(b.graph.Roads, way.Road)
 		for _, nodes := range b.splitWay(way.nodes, useCounts) {
-			quadkey := maptile.At(b.nodes[nodes[0]].point, spatialOrderZoom).Quadkey()
-			parts = append(parts, wayPart{roadgraph.RoadID(road), nodes, quadkey})
+			parts = append(parts, wayPart{roadgraph.RoadID(road), nodes, b.getQuadkey(nodes)})
 		}
 	}
 	slices.SortFunc(parts, func(first, second wayPart) int { return cmp.Compare(first.quadkey, second.quadkey) })
@@ -61,6 +64,13 @@ func (b *builder) addSegments() {
 		})
 		b.graph.Points = append(b.graph.Points, line...)
 	}
+}
+
+func (b *builder) getQuadkey(nodes []nodeIndex) uint64 {
+	if len(nodes) == 0 {
+		return 0
+	}
+	return maptile.At(b.nodes[nodes[0]].point, spatialOrderZoom).Quadkey()
 }
 
 // splitWay cuts nodes at every shared node and barrier, and drops the nodes missing from the extract.
