@@ -9,8 +9,8 @@ import (
 const handlerStackBytes = 20 << 10
 
 // growStack is a ConnState hook, which net/http calls on a connection's goroutine before its handler.
-// The runtime grows a stack by copying it and adjusting every frame. Doing that once here, with few
-// frames, and not several times under the middleware, takes 4% off a route search in a city.
+// The runtime grows a stack by copying it and adjusting every frame. That is much cheaper once here,
+// with few frames, than several times under the middleware.
 func growStack(_ net.Conn, state http.ConnState) {
 	if state == http.StateActive {
 		readLargeFrame(0)
